@@ -1,0 +1,22 @@
+export const carcasses = {
+  duplicate: 'This elephant already has a carcass record',
+  typeLocked: 'Delete the carcass record before changing the type',
+  notDeath: 'Only a death incident can have a carcass record.',
+  deleteTitle: 'Delete this carcass record?',
+  deleteMessage: 'The incident and the elephant’s status stay as they are.',
+  decayRequired: 'Choose the state of decay',
+  elephantHint: 'leave empty if unknown',
+  causeHint: 'e.g. gunshot, snare, disease, drought',
+  foundOn: 'Date found',
+  decay: 'Decay',
+  ageClass: 'Age class',
+  deathType: 'Type of death',
+  ivory: 'Ivory',
+  cause: 'Cause of death',
+  title: 'Carcass record',
+  edit: 'Edit carcass record',
+  add: 'Add carcass record',
+  stillListed:
+    '{{name}} stays listed as alive until a manager confirms the death.',
+  unknownAnimal: 'Unknown animal',
+} as const;

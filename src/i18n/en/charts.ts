@@ -1,0 +1,4 @@
+export const charts = {
+  lineSummary:
+    '{{title}}: latest {{latest}}, lowest {{lowest}}, highest {{highest}}',
+} as const;

@@ -1,0 +1,17 @@
+export const dates = {
+  setTime: 'Set {{time}}',
+  time: 'Time',
+  hour: 'Hour',
+  minute: 'Minute',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  month: 'Month',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  dayOf: '{{label}}, day',
+  timeOf: '{{label}}, time',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  to: 'To',
+  from: 'From',
+} as const;

@@ -1,0 +1,16 @@
+export const handover = {
+  title: 'Handover',
+  hours: 'Last {{count}} hours',
+  onDuty: 'On duty and starting soon',
+  nobodyOn: 'Nobody has a shift now.',
+  watch: 'Animals to watch',
+  allHealthy: 'No elephant is unwell.',
+  concerns: 'Poor feeds and dung',
+  newIncidents: 'New incidents',
+  noneInPeriod: 'None in this period.',
+  newRecords: 'New medical records',
+  faults: 'Fence faults found',
+  tasks: 'Tasks overdue or due soon',
+  noTasks: 'No task is pressing.',
+  olderIncidents: 'Earlier incidents still open',
+} as const;

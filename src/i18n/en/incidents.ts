@@ -1,0 +1,22 @@
+export const incidents = {
+  deleteTitle: 'Delete this incident?',
+  deleteMessage:
+    'Its photos, its alerts and any carcass record go with it. This cannot be undone.',
+  typeRequired: 'Choose what happened',
+  report: 'Report incident',
+  incident: 'Incident',
+  recentPlaces: 'Recent places',
+  title: 'Incidents',
+  edit: 'Edit incident',
+  save: 'Save incident',
+  severity: 'Severity',
+  investigate: 'Mark investigating',
+  resolve: 'Mark resolved',
+  resolvedAt: 'Resolved on',
+  noneOpen: 'No open incidents',
+  empty: 'No incidents yet – add one when something happens',
+  linked: 'Linked incidents',
+  add: 'Add incident',
+  noneLinked: 'No incidents are linked to this elephant',
+  new: 'New incident',
+} as const;

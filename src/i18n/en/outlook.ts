@@ -1,0 +1,15 @@
+export const outlook = {
+  title: 'Stock outlook',
+  daysLeftTab: 'Days left',
+  expiryTab: 'Expiry',
+  orderTab: 'Order list',
+  scheduled: '{{quantity}} a day scheduled',
+  recent: '{{quantity}} a day lately',
+  unused: 'no recent use',
+  noExpiry: 'No item has an expiry date – add one in the item’s form',
+  expiresOn: 'Expiry date {{date}}',
+  horizon: 'Enough for the next',
+  horizonHint: 'leaving the reorder level in stock',
+  nothingToOrder: 'Nothing needs ordering for this period.',
+  order: 'Order {{quantity}}',
+} as const;

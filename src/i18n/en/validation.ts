@@ -1,0 +1,18 @@
+export const validation = {
+  future: 'Cannot be in the future',
+  tooLong: 'Use at most {{maxLength}} characters',
+  nameRequired: 'Name is required',
+  dateTimeRequired: 'Choose a date and time',
+  dateInvalid: 'Choose a real date',
+  timeInvalid: 'Choose a time',
+  dayRequired: 'Choose at least one day',
+  notNumber: 'Enter a number, such as 12 or 2.5',
+  ambiguousNumber: 'Write {{whole}} or {{decimal}}, whichever you mean',
+  tooPrecise: 'Use at most three decimals',
+  numberRequired: 'Enter a number',
+  outOfRange: 'Must be between {{min}} and {{max}}',
+  notInteger: 'Enter a whole number',
+  tooLarge: 'Must be at most {{max}}',
+  notPositive: 'Must be greater than 0',
+  negative: 'Must be 0 or more',
+} as const;

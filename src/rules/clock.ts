@@ -1,0 +1,54 @@
+import dayjs from 'dayjs';
+import { t } from '../i18n';
+import type { Instant } from '../types/common';
+import type { Metadata } from '../types/reserve';
+import {
+  countDaysBetween,
+  getElapsedMs,
+  MINUTE_MS,
+  toLocalDate,
+} from '../utils/dates';
+import type { Confirmation } from './questions';
+
+const MAX_UNCONFIRMED_JUMP_DAYS = 35;
+/** Routine clock corrections are smaller than this. */
+const BACKWARD_TOLERANCE_MS = 5 * MINUTE_MS;
+
+export type ClockProblem = 'ahead' | 'behind';
+
+export function findClockProblem(
+  { lastWriteAt, generatedThrough }: Metadata,
+  now: Instant,
+): ClockProblem | null {
+  if (lastWriteAt && getElapsedMs(now, lastWriteAt) > BACKWARD_TOLERANCE_MS) {
+    return 'behind';
+  }
+  if (
+    generatedThrough &&
+    countDaysBetween(generatedThrough, toLocalDate(now)) >
+      MAX_UNCONFIRMED_JUMP_DAYS
+  ) {
+    return 'ahead';
+  }
+  return null;
+}
+
+export function getUtcOffsetMinutes(now: Instant): number {
+  return 0 - new Date(now).getTimezoneOffset();
+}
+
+export function buildClockConfirmation(
+  problem: ClockProblem,
+  now: Instant,
+): Confirmation {
+  const date = dayjs(now).format('dddd D MMMM YYYY, HH:mm');
+  return {
+    title: t('clock.title'),
+    message:
+      problem === 'ahead'
+        ? t('clock.ahead', { date })
+        : t('clock.behind', { date }),
+    confirmLabel: t('clock.confirm'),
+    cancelLabel: t('clock.reject'),
+  };
+}
