@@ -1,0 +1,231 @@
+import { t } from '../../i18n';
+import { formatList } from '../../i18n/format';
+import {
+  feedingScheduleSchema,
+  getLastDose,
+  listDeferredTimes,
+  treatmentCourseSchema,
+} from '../../rules/carePlans';
+import { recordIdSchema } from '../../rules/fields';
+import type { CareKind, CarePlan, FeedingSchedule } from '../../types/care';
+import type { LocalTime } from '../../types/common';
+import { listIds } from '../../utils/collections';
+import {
+  countDaysBetween,
+  getWeekday,
+  toInstant,
+  toLocalDate,
+} from '../../utils/dates';
+import { createId } from '../../utils/ids';
+import {
+  type CommandContext,
+  defineCommand,
+  requireAnswer,
+  requireConfirmation,
+  requireDeleteConfirmation,
+} from '../command';
+import { confirmExpiredUse } from '../inventory/stock';
+import { getUndeletedRecord, requireItem } from '../records';
+import {
+  getOccurrenceRepo,
+  regenerateToday,
+  requireCurrentOccurrences,
+} from './catchUp';
+
+/** Asks whether a new plan counts today's passed times, and returns those left out. */
+function chooseOmittedTimes(
+  context: CommandContext,
+  kind: CareKind,
+  times: readonly LocalTime[],
+): LocalTime[] {
+  const passedTimes = times.filter(
+    (time) => toInstant(toLocalDate(context.now), time) <= context.now,
+  );
+  if (passedTimes.length === 0) {
+    return [];
+  }
+  const answer = requireAnswer(context, 'passedTimes', {
+    title: t('care.passedTitle'),
+    message: t('care.passedMessage', {
+      count: passedTimes.length,
+      times: passedTimes.join(', '),
+    }),
+    choices: [
+      { value: 'today', label: t('care.countToday') },
+      { value: 'next', label: t(`care.${kind}.startWithNext`) },
+    ],
+  });
+  return answer === 'today' ? [] : passedTimes;
+}
+
+function startPlans(
+  context: CommandContext,
+  kind: CareKind,
+  planIds: readonly string[],
+  omittedTimes: readonly LocalTime[],
+): Promise<void> {
+  return regenerateToday(
+    context,
+    kind,
+    { planIds },
+    ({ dueTime }) => !omittedTimes.includes(dueTime),
+  );
+}
+
+async function regenerateEditedPlan(
+  context: CommandContext,
+  kind: CareKind,
+  plan: CarePlan,
+): Promise<void> {
+  const { repo, now } = context;
+  const todaysOccurrences = await getOccurrenceRepo(repo, kind).listByPlan(
+    plan,
+    toLocalDate(now),
+  );
+  const deferredTimes = listDeferredTimes(todaysOccurrences, plan.times, now);
+  await regenerateToday(
+    context,
+    kind,
+    { planIds: [plan.id] },
+    ({ dueAt, dueTime }) => dueAt > now && !deferredTimes.includes(dueTime),
+  );
+}
+
+async function confirmRepeatedFood(
+  context: CommandContext,
+  elephantIds: readonly string[],
+  itemId: string,
+): Promise<void> {
+  const schedules =
+    await context.repo.feedingSchedules.listByElephants(elephantIds);
+  const repeatedIds = schedules
+    .filter((schedule) => schedule.active && schedule.itemId === itemId)
+    .map(({ elephantId }) => elephantId);
+  if (repeatedIds.length > 0) {
+    const elephants = await context.repo.elephants.listByIds(repeatedIds);
+    requireConfirmation(context, 'repeatedFood', {
+      title: t('care.repeatedTitle'),
+      message: t('care.repeatedMessage', {
+        list: formatList(elephants, ({ name }) => name),
+      }),
+      confirmLabel: t('care.addAnyway'),
+    });
+  }
+}
+
+export const saveFeedingSchedule = defineCommand({
+  access: 'manager',
+  schema: feedingScheduleSchema,
+  async execute(context, { id, elephantIds, ...fields }) {
+    const { repo, now } = context;
+    await requireItem(context, 'itemId', fields.itemId, 'food');
+    await requireCurrentOccurrences(context);
+    const existing = await repo.feedingSchedules.find(id);
+    if (existing) {
+      await repo.feedingSchedules.update(id, {
+        ...fields,
+        active: fields.active && !existing.deleted,
+      });
+      await regenerateEditedPlan(context, 'feeding', {
+        ...existing,
+        ...fields,
+      });
+      return;
+    }
+
+    if (elephantIds.length > 1) {
+      await confirmRepeatedFood(context, elephantIds, fields.itemId);
+    }
+    const runsToday =
+      fields.active && fields.days.includes(getWeekday(toLocalDate(now)));
+    const omittedTimes = runsToday
+      ? chooseOmittedTimes(context, 'feeding', fields.times)
+      : [];
+    // The first copy takes the form's id, so a repeated save adds nothing.
+    const schedules = elephantIds.map((elephantId, index): FeedingSchedule => ({
+      ...fields,
+      id: index === 0 ? id : createId(),
+      elephantId,
+      deleted: false,
+    }));
+    await repo.feedingSchedules.insertMany(schedules);
+    await startPlans(context, 'feeding', listIds(schedules), omittedTimes);
+  },
+});
+
+export const deleteFeedingSchedule = defineCommand({
+  access: 'manager',
+  schema: recordIdSchema,
+  async execute(context, { id }) {
+    await getUndeletedRecord(context.repo.feedingSchedules, id);
+    requireDeleteConfirmation(context, {
+      title: t('care.deleteScheduleTitle'),
+      message: t('care.deleteScheduleMessage'),
+    });
+    await requireCurrentOccurrences(context);
+    await context.repo.feedingSchedules.update(id, {
+      active: false,
+      deleted: true,
+    });
+    await regenerateToday(context, 'feeding', { planIds: [id] });
+  },
+});
+
+export const saveTreatmentCourse = defineCommand({
+  access: 'manager',
+  schema: treatmentCourseSchema,
+  async execute(context, { elephantId, medicalRecordId, ...fields }) {
+    const { repo, now } = context;
+    confirmExpiredUse(context, [
+      await requireItem(context, 'itemId', fields.itemId, 'medical'),
+    ]);
+    await requireCurrentOccurrences(context);
+    const existing = await repo.treatmentCourses.find(fields.id);
+    if (existing) {
+      const course = { ...existing, ...fields };
+      const hasOmittedDoses =
+        countDaysBetween(existing.startDate, existing.lastDoseDate) ===
+        existing.dayCount;
+      await repo.treatmentCourses.update(course.id, {
+        ...fields,
+        ...getLastDose(
+          course,
+          hasOmittedDoses ? existing.lastDoseTime : undefined,
+        ),
+      });
+      await regenerateEditedPlan(context, 'dose', course);
+      return;
+    }
+
+    const omittedTimes = chooseOmittedTimes(context, 'dose', fields.times);
+    const course = {
+      ...fields,
+      elephantId,
+      medicalRecordId,
+      startDate: toLocalDate(now),
+      active: true,
+    };
+    await repo.treatmentCourses.insert({
+      ...course,
+      ...getLastDose(course, omittedTimes.at(-1)),
+    });
+    await startPlans(context, 'dose', [course.id], omittedTimes);
+  },
+});
+
+export const stopTreatmentCourse = defineCommand({
+  access: 'manager',
+  schema: recordIdSchema,
+  async execute(context, { id }) {
+    await context.repo.treatmentCourses.get(id);
+    requireConfirmation(context, 'stop', {
+      title: t('care.stopCourseTitle'),
+      message: t('care.stopCourseMessage'),
+      confirmLabel: t('care.stopCourse'),
+      isDestructive: true,
+    });
+    await requireCurrentOccurrences(context);
+    await context.repo.treatmentCourses.update(id, { active: false });
+    await regenerateToday(context, 'dose', { planIds: [id] });
+  },
+});
