@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  defineThemedStyles,
+  useAppearance,
+  usePalette,
+} from '../../hooks/useAppearance';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { t } from '../../i18n';
+import { findAlertSummary } from '../../services/alerts/queries';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { toLocalTime } from '../../utils/dates';
+import { Icon } from '../Icon';
+import { layoutStyles } from '../layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const MAX_BADGE_COUNT = 99;
+
+/** The unread count, with the gravest unread alert beside it. */
+export function AlertBell(): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { isCramped } = useAppearance();
+  const navigation = useAppNavigation();
+  const { data: alert, error } = useLiveQuery(findAlertSummary);
+  const count = alert?.unreadCount ?? 0;
+  const badge = count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+  return (
+    <Touchable
+      aria-label={t('alerts.bell', { badge })}
+      onPress={() => navigation.navigate('Alerts', undefined, { pop: true })}
+      style={styles.bell}
+    >
+      <View style={styles.icon}>
+        <Icon name={error ? 'bell-alert-outline' : 'bell-outline'} size={30} />
+        {count > 0 && (
+          <View style={styles.badge}>
+            <Text variant="caption" isBold color={palette.onAction}>
+              {badge}
+            </Text>
+          </View>
+        )}
+      </View>
+      {!isCramped && (
+        <View style={layoutStyles.fill}>
+          {alert === null && (
+            <Text variant="detail" isMuted>
+              {t('alerts.noneUnread')}
+            </Text>
+          )}
+          {alert && (
+            <Text variant="detail" isBold numberOfLines={1}>
+              {alert.message}
+            </Text>
+          )}
+          {alert && (
+            <Text variant="detail" isMuted numberOfLines={1}>
+              {[alert.subject, toLocalTime(alert.createdAt)]
+                .filter(Boolean)
+                .join(', ')}
+            </Text>
+          )}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = defineThemedStyles((palette) => ({
+  bell: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACE.sm },
+  icon: { alignItems: 'flex-start', flexDirection: 'row' },
+  badge: {
+    alignItems: 'center',
+    backgroundColor: palette.action,
+    borderRadius: RADIUS.round,
+    marginLeft: -SPACE.md,
+    marginTop: -SPACE.sm,
+    minWidth: 20,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 1,
+  },
+}));

@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { defineThemedStyles } from '../../hooks/useAppearance';
+import { SPACE } from '../../theme/metrics';
+import { Gradient } from '../Gradient';
+import { layoutStyles } from '../layout';
+import { NoticeBar } from './NoticeBar';
+
+interface Props {
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The gradient, the safe areas, and a footer that stays above the keyboard. */
+export function PageFrame({
+  header,
+  footer,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <Gradient name="page" />
+      <SafeAreaView style={layoutStyles.fill}>
+        {header}
+        <View style={layoutStyles.fill}>{children}</View>
+        <NoticeBar />
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = defineThemedStyles((palette) => ({
+  page: { backgroundColor: palette.pageMid, flex: 1 },
+  footer: {
+    borderTopColor: palette.hairline,
+    borderTopWidth: 1,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+  },
+}));

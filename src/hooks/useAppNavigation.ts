@@ -1,0 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { RouteParams } from '../types/routes';
+
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation();
+}

@@ -1,0 +1,105 @@
+import { when } from 'mobx';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+import { t } from '../i18n';
+import type { QueryContext } from '../services/command';
+import { describeError } from '../services/describeError';
+import { useActor, useAppStores } from './useAppStores';
+
+/** False under a screen that another covers. Its queries wait until it shows again. */
+export const ScreenVisibilityContext = createContext(true);
+
+export interface QueryState<Value> {
+  /** Undefined until the first read. It keeps its value while a new one is read. */
+  data: Value | undefined;
+  error: unknown;
+  retry(): void;
+}
+
+interface Snapshot<Value> {
+  key: string;
+  /** The `ChangeStore` revision from before the read. */
+  revision: number;
+  tables: readonly string[];
+  data?: Value;
+  error?: unknown;
+}
+
+/** Runs `read` again when `key` changes, a table that it read changes, or the minute turns. */
+export function useLiveRead<Value>(
+  readKey: unknown,
+  read: (context: QueryContext) => Promise<Value>,
+): QueryState<Value> {
+  const { services, changes, notices } = useAppStores();
+  const actor = useActor();
+  const isVisible = useContext(ScreenVisibilityContext);
+  const [retryCount, setRetryCount] = useState(0);
+  const [snapshot, setSnapshot] = useState<Snapshot<Value>>();
+  const key = JSON.stringify([readKey, actor, retryCount]);
+
+  const takeSnapshot = useEffectEvent(async (): Promise<Snapshot<Value>> => {
+    const { revision } = changes;
+    try {
+      const { value, tables } = await services.runner.runQuery(actor, read);
+      return { key, revision, tables, data: value };
+    } catch (error) {
+      // Not every query has room for an error of its own, so each also raises a notice.
+      notices.show(t('errors.readFailed', { reason: describeError(error) }));
+      return { key, revision, tables: [], data: snapshot?.data, error };
+    }
+  });
+
+  useEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    let isCurrent = true;
+    const stopWaiting = when(
+      () =>
+        snapshot?.key !== key ||
+        changes.hasChangedSince(snapshot.revision, snapshot.tables),
+      async () => {
+        const nextSnapshot = await takeSnapshot();
+        if (isCurrent) {
+          setSnapshot(nextSnapshot);
+        }
+      },
+    );
+    return () => {
+      isCurrent = false;
+      stopWaiting();
+    };
+  }, [changes, isVisible, key, snapshot]);
+
+  return {
+    data: snapshot?.data,
+    error: snapshot?.error,
+    retry: () => setRetryCount(retryCount + 1),
+  };
+}
+
+/** `query` must be the same function at every render, and `args` must be JSON. */
+export function useLiveQuery<Args extends unknown[], Value>(
+  query: (context: QueryContext, ...args: Args) => Promise<Value>,
+  ...args: Args
+): QueryState<Value> {
+  return useLiveRead(args, (context) => query(context, ...args));
+}
+
+export type RecordQuery<Row> = (
+  context: QueryContext,
+  id: string,
+) => Promise<Row | null>;
+
+/** `data` is null if there is no `id` or no such record. */
+export function useRecord<Row>(
+  query: RecordQuery<Row>,
+  id: string | null | undefined,
+): QueryState<Row | null> {
+  return useLiveRead(id, async (context) => (id ? query(context, id) : null));
+}
