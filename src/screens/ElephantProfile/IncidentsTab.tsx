@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { AddButton } from '../../components/AddButton';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
+import { Heading } from '../../components/Heading';
+import { PagedList } from '../../components/PagedList';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { t } from '../../i18n';
+import { saveIncident } from '../../services/incidents/commands';
+import { listIncidents } from '../../services/incidents/queries';
+import { IncidentListRow } from '../Incidents/IncidentListRow';
+import type { ProfileTabProps } from './ProfileSummary';
+
+export function IncidentsTab({
+  elephant: { id: elephantId },
+  header,
+}: ProfileTabProps): ReactElement {
+  const navigation = useAppNavigation();
+  const incidents = usePagedQuery(listIncidents, { elephantId });
+  const openForm = (): void =>
+    navigation.navigate('IncidentForm', { elephantId });
+  return (
+    <PagedList
+      state={incidents}
+      header={
+        <>
+          {header}
+          <Heading title={t('incidents.linked')}>
+            <AddButton
+              command={saveIncident}
+              accessibleName={t('incidents.add')}
+              onPress={openForm}
+            />
+          </Heading>
+        </>
+      }
+      empty={
+        <EmptyListPrompt
+          icon="alert-outline"
+          message={t('incidents.noneLinked')}
+          addLabel={t('incidents.new')}
+          addCommand={saveIncident}
+          onAdd={openForm}
+        />
+      }
+      renderRow={(incident) => <IncidentListRow incident={incident} />}
+    />
+  );
+}
