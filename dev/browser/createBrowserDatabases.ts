@@ -1,0 +1,99 @@
+import { wrap } from 'comlink';
+import type {
+  DatabasePort,
+  FilePort,
+  SqlConnection,
+} from '../../src/device/ports';
+import {
+  rejectUnlessUnreadable,
+  toRawKey,
+} from '../../src/device/sqlcipherFiles';
+import { createId } from '../../src/utils/ids';
+import type { DatabaseWorkerApi } from './databaseWorker';
+
+interface BrowserConnection extends SqlConnection {
+  path: string;
+  rawKey: string;
+}
+
+/** SQLite in a worker on OPFS, in SQLCipher's file format. */
+export function createBrowserDatabases(
+  namespace: string,
+  files: FilePort,
+): DatabasePort {
+  const worker = wrap<DatabaseWorkerApi>(
+    new Worker(new URL('./databaseWorker.ts', import.meta.url), {
+      type: 'module',
+    }),
+  );
+  const initialized = worker.initialize(namespace);
+
+  // The OPFS pool cannot rename, so names map to fixed paths in localStorage.
+  const storageKey = `${namespace}/databases`;
+  const readPaths = (): Record<string, string> =>
+    JSON.parse(localStorage.getItem(storageKey) ?? '{}');
+
+  function updatePaths(changes: Record<string, string | undefined>): void {
+    localStorage.setItem(
+      storageKey,
+      JSON.stringify({ ...readPaths(), ...changes }),
+    );
+  }
+
+  async function resolvePath(name: string): Promise<string> {
+    await initialized;
+    const path = readPaths()[name] ?? `/${createId()}`;
+    updatePaths({ [name]: path });
+    return path;
+  }
+
+  return {
+    listNames: async () => Object.keys(readPaths()),
+
+    async open(name, key): Promise<BrowserConnection> {
+      const path = await resolvePath(name);
+      const rawKey = toRawKey(key);
+      await worker.open(path, rawKey);
+      return {
+        path,
+        rawKey,
+        execute: (text, params = []) => worker.execute(path, text, params),
+        close: () => worker.close(path),
+      };
+    },
+
+    async remove(name) {
+      await worker.remove(await resolvePath(name));
+      updatePaths({ [name]: undefined });
+    },
+
+    rename: async (name, newName) =>
+      updatePaths({ [name]: undefined, [newName]: readPaths()[name] }),
+
+    async exportToFile(source, file, finalStatements) {
+      const { path, rawKey } = source as BrowserConnection;
+      await files.appendBytes(
+        file.path,
+        await worker.exportBytes(
+          path,
+          rawKey,
+          file.passphrase,
+          finalStatements,
+        ),
+      );
+    },
+
+    checkFileIntegrity: async ({ path, passphrase }) =>
+      worker
+        .checkBytes(await files.readBytes(path), passphrase)
+        .catch(rejectUnlessUnreadable),
+
+    importFromFile: async ({ path, passphrase }, name, key) =>
+      worker.importBytes(
+        await files.readBytes(path),
+        passphrase,
+        await resolvePath(name),
+        toRawKey(key),
+      ),
+  };
+}
