@@ -1,0 +1,81 @@
+import * as log from '../../src/services/care/logCommands';
+import * as plans from '../../src/services/care/planCommands';
+import { WEEKDAYS } from '../../src/utils/dates';
+import { createId } from '../../src/utils/ids';
+import { defineSample, defineSampleOnRecord } from './CommandSample';
+import type { SampleReserve } from './SampleReserve';
+
+/** Apart from the generated rounds, so that those keep their size. */
+const PLAN_TIMES = ['23:30'];
+
+const saveFeedingSchedule = defineSample(
+  plans.saveFeedingSchedule,
+  ({ ids }) => ({
+    id: createId(),
+    elephantIds: [ids.adultId],
+    itemId: ids.foodId,
+    qty: '4',
+    times: PLAN_TIMES,
+    days: WEEKDAYS,
+    active: true,
+  }),
+);
+
+const saveTreatmentCourse = defineSample(
+  plans.saveTreatmentCourse,
+  ({ ids }) => ({
+    id: createId(),
+    elephantId: ids.calfId,
+    medicalRecordId: null,
+    itemId: ids.medicineId,
+    qty: '1',
+    times: PLAN_TIMES,
+    dayCount: '3',
+  }),
+);
+
+async function resetFeeding(
+  reserve: SampleReserve,
+): Promise<{ kind: 'feeding'; id: string }> {
+  const id = reserve.ids.feedingId;
+  await reserve.saveCommand(log.undoOccurrences, {
+    kind: 'feeding',
+    ids: [id],
+  });
+  return { kind: 'feeding', id };
+}
+
+const completeRound = defineSample(log.completeRound, (reserve) =>
+  reserve.saveCommand(log.undoRound, reserve.round),
+);
+
+export const CARE_COMMAND_SAMPLES = {
+  completeOccurrence: defineSample(log.completeOccurrence, resetFeeding),
+  skipOccurrence: defineSample(log.skipOccurrence, resetFeeding),
+  completeRound,
+  undoOccurrences: defineSample(log.undoOccurrences, async (reserve) => {
+    const { kind, id } = await reserve.saveCommand(
+      log.completeOccurrence,
+      await resetFeeding(reserve),
+      reserve.ranger,
+    );
+    return { kind, ids: [id] };
+  }),
+  undoRound: defineSample(log.undoRound, async (reserve) =>
+    reserve.saveCommand(
+      log.completeRound,
+      await completeRound.prepareInput(reserve),
+      reserve.ranger,
+    ),
+  ),
+  saveFeedingSchedule,
+  deleteFeedingSchedule: defineSampleOnRecord(
+    plans.deleteFeedingSchedule,
+    saveFeedingSchedule,
+  ),
+  saveTreatmentCourse,
+  stopTreatmentCourse: defineSampleOnRecord(
+    plans.stopTreatmentCourse,
+    saveTreatmentCourse,
+  ),
+};
