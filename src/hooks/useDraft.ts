@@ -14,7 +14,7 @@ const AUTOSAVE_DELAY_MS = 800;
 export interface DraftHandle {
   isStored: boolean;
   /** Resolves to the draft's id, or to null if it could not be written. */
-  save(): Promise<string | null>;
+  save(pendingValues?: object): Promise<string | null>;
   discard(): void;
 }
 
@@ -36,14 +36,14 @@ export function useDraft<Values extends FieldValues>(
   const [isStored, setIsStored] = useState(resumedId !== null);
   const autosaveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  async function save(): Promise<string | null> {
+  async function save(pendingValues?: object): Promise<string | null> {
     setIsStored(true);
     const result = await services.runner.runCommand(actor, saveDraft, {
       id,
       title,
       routeName,
       routeParams,
-      formValues: getValues(),
+      formValues: { ...getValues(), ...pendingValues },
     });
     if (result.status === 'failed') {
       // A dialog would interrupt typing at every autosave.

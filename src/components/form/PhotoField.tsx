@@ -42,7 +42,9 @@ export function PhotoField<Values extends FieldValues>({
       result.status === 'selected' &&
       (await commands.run(addDraftPhoto, { draftId, dataUri: result.dataUri }));
     if (stored) {
-      setValue([...photoUris, stored.value].slice(-maxCount));
+      const nextPhotoUris = [...photoUris, stored.value].slice(-maxCount);
+      await draft?.save({ [props.name]: nextPhotoUris });
+      setValue(nextPhotoUris);
     }
   }
 
