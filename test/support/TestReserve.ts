@@ -11,6 +11,40 @@ export const PIN = '0042';
 export const MANAGER = { ...VERIFIED_MANAGER, pinState: 'unlocked' };
 export const LOCKED_MANAGER = { ...VERIFIED_MANAGER, pinState: 'locked' };
 
+class RefusalError extends Error {
+  constructor(result) {
+    super(`The command was not saved: ${JSON.stringify(result)}`);
+    this.result = result;
+  }
+}
+
+/** Resolves to the result that refused a save, and throws if the save succeeded. */
+export async function getRefusal(pendingSave) {
+  try {
+    await pendingSave;
+  } catch (error) {
+    if (error instanceof RefusalError) {
+      return error.result;
+    }
+    throw error;
+  }
+  throw new Error('Expected a refusal, but the command was saved');
+}
+
+export async function expectFieldErrors(pendingSave, fieldErrors) {
+  expect(await getRefusal(pendingSave)).toEqual({
+    status: 'invalid',
+    fieldErrors,
+  });
+}
+
+export async function expectForbidden(pendingSave, reason = 'role') {
+  expect(await getRefusal(pendingSave)).toEqual({
+    status: 'forbidden',
+    reason,
+  });
+}
+
 /** The app's services on a test device, without screens. */
 export class TestReserve {
   alertPassOutcomes = [];
@@ -44,7 +78,16 @@ export class TestReserve {
 
   /** Returns the command's value, and throws unless it was saved. */
   async saveCommand(command, input, options) {
-    return getSavedValue(await this.runCommand(command, input, options));
+    const result = await this.runCommand(command, input, options);
+    if (result.status !== 'saved' && result.status !== 'failed') {
+      throw new RefusalError(result);
+    }
+    return getSavedValue(result);
+  }
+
+  /** Like `saveCommand`, but answers each question with its first choice. */
+  async saveConfirmed(command, input, options) {
+    return getSavedValue(await this.confirmCommand(command, input, options));
   }
 
   /** Like `runCommand`, but answers each question with its first choice. */

@@ -6,10 +6,14 @@ import {
   saveFeedingSchedule,
   saveTreatmentCourse,
 } from '../../src/services/care/planCommands';
+import { saveDraft } from '../../src/services/drafts/commands';
 import { saveElephant } from '../../src/services/elephants/commands';
 import { saveFence, saveInspection } from '../../src/services/fences/commands';
-import { saveIncident } from '../../src/services/incidents/commands';
-import { saveItem } from '../../src/services/inventory/commands';
+import {
+  saveCarcass,
+  saveIncident,
+} from '../../src/services/incidents/commands';
+import { adjustStock, saveItem } from '../../src/services/inventory/commands';
 import { saveMedicalRecord } from '../../src/services/medical/commands';
 import { saveShift } from '../../src/services/shifts/commands';
 import { saveSighting } from '../../src/services/sightings/commands';
@@ -17,6 +21,8 @@ import { saveStaff } from '../../src/services/staff/commands';
 import { saveTask } from '../../src/services/tasks/commands';
 import { toInstant, toLocalDate, WEEKDAYS } from '../../src/utils/dates';
 import { createId } from '../../src/utils/ids';
+
+const commandsByValues = new WeakMap();
 
 /** Returns a function that saves a record over default form values, and resolves to those values. */
 function defineFactory(command, buildDefaults) {
@@ -27,8 +33,18 @@ function defineFactory(command, buildDefaults) {
       ...overrides,
     };
     await reserve.saveCommand(command, values, options);
+    commandsByValues.set(values, command);
     return values;
   };
+}
+
+/** Saves a form again with `changes`. `values` is what an `add` function resolved to. */
+export function editRecord(reserve, values, changes, options) {
+  return reserve.saveCommand(
+    commandsByValues.get(values),
+    { ...values, ...changes },
+    options,
+  );
 }
 
 export const addElephant = defineFactory(saveElephant, () => ({
@@ -103,6 +119,33 @@ export const addIncident = defineFactory(saveIncident, (now) => ({
   photoUris: [],
 }));
 
+/** Needs `incidentId`, of a death. */
+export const addCarcass = defineFactory(saveCarcass, (now) => ({
+  elephantId: null,
+  foundOn: toLocalDate(now),
+  location: '',
+  sex: 'unknown',
+  ageClass: 'unknown',
+  decay: 'fresh',
+  deathType: 'unknown',
+  cause: '',
+  ivory: 'unknown',
+}));
+
+/** Needs `itemId` and `qty`. */
+export const addAdjustment = defineFactory(adjustStock, () => ({
+  direction: 'remove',
+  reason: 'adjustment',
+  note: '',
+}));
+
+export const addDraft = defineFactory(saveDraft, () => ({
+  title: 'New incident',
+  routeName: 'IncidentForm',
+  routeParams: {},
+  formValues: {},
+}));
+
 /** Needs `fenceId`. */
 export const addInspection = defineFactory(saveInspection, () => ({
   status: 'ok',
@@ -129,6 +172,24 @@ export const addShift = defineFactory(saveShift, (now) => ({
   end: toInstant(toLocalDate(now), '16:00'),
   area: '',
 }));
+
+export function addMedicine(reserve, overrides) {
+  return addItem(reserve, {
+    name: 'Oxytetracycline',
+    category: 'medical',
+    unit: 'ml',
+    ...overrides,
+  });
+}
+
+export function addRestock(reserve, itemId, qty) {
+  return addAdjustment(reserve, {
+    itemId,
+    qty,
+    direction: 'add',
+    reason: 'restock',
+  });
+}
 
 /** Adds a ranger, and resolves to the actor for commands. */
 export async function addRanger(reserve, overrides) {
