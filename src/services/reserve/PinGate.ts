@@ -46,7 +46,7 @@ export class PinGate {
 
   getRemainingLockoutMs(): Promise<number> {
     return this.queue.enqueue(async () =>
-      this.computeRemainingMs(await this.readAttempts()),
+      this.computeRemainingMs(await this.refreshAttempts()),
     );
   }
 
@@ -54,15 +54,15 @@ export class PinGate {
     isCorrect: (reserve: Reserve) => boolean,
   ): Promise<PinCheck> {
     return this.queue.enqueue(async () => {
-      const attempts = await this.readAttempts();
-      if (this.computeRemainingMs(attempts) > 0) {
+      const attempts = await this.refreshAttempts();
+      if (attempts.wrongCount >= MAX_WRONG_ENTRIES) {
         return { status: 'lockedOut' };
       }
       const { value: reserve } = await this.database.read((repo) =>
         repo.reserve.getCurrent(),
       );
       // Counted before the check, so killing the app cannot erase a wrong entry.
-      const wrongCount = (attempts.wrongCount % MAX_WRONG_ENTRIES) + 1;
+      const wrongCount = attempts.wrongCount + 1;
       await this.writeAttempts({
         wrongCount,
         lastAttemptUptimeMs: this.device.clock.getUptimeMs(),
@@ -85,10 +85,30 @@ export class PinGate {
     if (wrongCount < MAX_WRONG_ENTRIES) {
       return 0;
     }
-    const uptimeMs = this.device.clock.getUptimeMs();
-    const hasRebooted = uptimeMs < lastAttemptUptimeMs;
-    const elapsedMs = hasRebooted ? uptimeMs : uptimeMs - lastAttemptUptimeMs;
+    const elapsedMs = this.device.clock.getUptimeMs() - lastAttemptUptimeMs;
     return Math.max(0, LOCKOUT_MS - elapsedMs);
+  }
+
+  /**
+   * A reboot restarts the uptime, so a lockout then counts from the boot, and a
+   * finished one is cleared. Otherwise it would recur at the stored uptime.
+   */
+  private async refreshAttempts(): Promise<Attempts> {
+    const stored = await this.readAttempts();
+    if (stored.wrongCount < MAX_WRONG_ENTRIES) {
+      return stored;
+    }
+    const hasRebooted =
+      this.device.clock.getUptimeMs() < stored.lastAttemptUptimeMs;
+    const lockout = hasRebooted
+      ? { ...stored, lastAttemptUptimeMs: 0 }
+      : stored;
+    const attempts =
+      this.computeRemainingMs(lockout) > 0 ? lockout : NO_ATTEMPTS;
+    if (attempts !== stored) {
+      await this.writeAttempts(attempts);
+    }
+    return attempts;
   }
 
   private async readAttempts(): Promise<Attempts> {
