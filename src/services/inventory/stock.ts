@@ -2,6 +2,7 @@ import { t } from '../../i18n';
 import { formatDate, formatList, formatQuantity } from '../../i18n/format';
 import { getExpiryWarning } from '../../rules/inventory';
 import { type LedgerUpdate, planLedgerUpdate } from '../../rules/stockLedger';
+import { listReversals } from '../../rules/stockRevisions';
 import type { InventoryItem, StockChange } from '../../types/inventory';
 import { groupBy } from '../../utils/collections';
 import { toLocalDate } from '../../utils/dates';
@@ -23,6 +24,16 @@ export function confirmExpiredUse(
       confirmLabel: t('inventory.saveAnyway'),
     });
   }
+}
+
+/** Goes by the date of use, which a record entered later puts in the past. */
+function isGivenAfterExpiry({ item, movements }: LedgerUpdate): boolean {
+  return movements.some(
+    ({ reason, delta, at }) =>
+      reason === 'treatment' &&
+      delta < 0 &&
+      getExpiryWarning(item, toLocalDate(at)) === 'expired',
+  );
 }
 
 function confirmShortages(
@@ -65,12 +76,9 @@ export async function applyStockChanges(
   const updates = items.map((item) =>
     planLedgerUpdate(item, changesByItem.get(item.id) ?? [], actor.id, now),
   );
-  const administered = updates.filter(({ movements }) =>
-    movements.some(({ reason, delta }) => reason === 'treatment' && delta < 0),
-  );
   confirmExpiredUse(
     context,
-    administered.map(({ item }) => item),
+    updates.filter(isGivenAfterExpiry).map(({ item }) => item),
   );
   confirmShortages(context, updates);
   await repo.stockMovements.insertMany(
@@ -88,14 +96,5 @@ export async function reverseStockChanges(
   refIds: readonly string[],
 ): Promise<void> {
   const netChanges = await context.repo.stockMovements.listNetChanges(refIds);
-  const reversals = netChanges.map((change): StockChange => ({
-    ...change,
-    delta: -change.delta,
-    origin: 'undo',
-  }));
-  // Refunds come before shortfall reversals, to keep the balance at 0 or more.
-  await applyStockChanges(
-    context,
-    reversals.sort((first, second) => second.delta - first.delta),
-  );
+  await applyStockChanges(context, listReversals(netChanges));
 }

@@ -1,6 +1,8 @@
 import { t } from '../../i18n';
 import { recordIdSchema } from '../../rules/fields';
 import { medicalRecordSchema } from '../../rules/medical';
+import { listRevisions } from '../../rules/stockRevisions';
+import type { StockChange } from '../../types/inventory';
 import type { MedicalRecord, MedicineUse } from '../../types/medical';
 import { createId } from '../../utils/ids';
 import {
@@ -23,7 +25,7 @@ async function applyHealthStatus(
 ): Promise<void> {
   const { repo } = context;
   const newest = await repo.medicalRecords.findNewest(record.elephantId);
-  if (newest && record.date < newest.date) {
+  if (newest?.id !== record.id) {
     const { name, healthStatus } = await repo.elephants.get(record.elephantId);
     if (healthStatus === record.statusAfter) {
       return;
@@ -85,7 +87,6 @@ async function replaceMedicines(
     }
   }
   if (previous.length > 0) {
-    await reverseStockChanges(context, [record.id]);
     await repo.medicineUses.removeByRecord(record.id);
   }
   await repo.medicineUses.insertMany(
@@ -95,17 +96,18 @@ async function replaceMedicines(
       medicalRecordId: record.id,
     })),
   );
-  await applyStockChanges(
-    context,
-    medicines.map(({ itemId, qty }) => ({
-      itemId,
-      delta: -qty,
-      reason: 'treatment',
-      refId: record.id,
-      elephantId: record.elephantId,
-      at: record.date,
-    })),
-  );
+  const netChanges = existing
+    ? await repo.stockMovements.listNetChanges([record.id])
+    : [];
+  const deductions = medicines.map(({ itemId, qty }): StockChange => ({
+    itemId,
+    delta: -qty,
+    reason: 'treatment',
+    refId: record.id,
+    elephantId: record.elephantId,
+    at: record.date,
+  }));
+  await applyStockChanges(context, listRevisions(netChanges, deductions));
 }
 
 export const saveMedicalRecord = defineCommand({
@@ -123,6 +125,8 @@ export const saveMedicalRecord = defineCommand({
     if (existing) {
       await repo.medicalRecords.update(record.id, fields);
     } else {
+      // Throws if the elephant was deleted while the form was a draft.
+      await repo.elephants.get(elephantId);
       await repo.medicalRecords.insert(record);
     }
     await replaceMedicines(context, record, medicines, existing);
