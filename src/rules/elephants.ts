@@ -8,6 +8,7 @@ import {
   LIFE_STATUSES,
   SEXES,
 } from '../types/elephants';
+import { listUnique } from '../utils/collections';
 import { getYear } from '../utils/dates';
 import { createId } from '../utils/ids';
 import {
@@ -56,7 +57,10 @@ export type ElephantFields = z.output<typeof elephantSchema>;
 
 export const sightingSchema = z.object({
   id: recordId,
-  elephantIds: z.array(recordId).min(1, t('sightings.elephantRequired')),
+  elephantIds: z
+    .array(recordId)
+    .min(1, t('sightings.elephantRequired'))
+    .transform(listUnique),
   at: instant,
   location: shortText,
   note: longText,

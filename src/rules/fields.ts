@@ -70,14 +70,18 @@ const DECIMAL_PATTERN = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** "3,500" is 3500 in some countries and 3.5 in others. */
 const AMBIGUOUS_DECIMAL_PATTERN = /^[-+]?[1-9]\d{0,2},\d{3}$/;
 
+function parseDecimal(text: string): number {
+  return Number(text.replace(',', '.'));
+}
+
 function findDecimalError(text: string): string | null {
-  if (!DECIMAL_PATTERN.test(text)) {
+  if (!DECIMAL_PATTERN.test(text) || !Number.isFinite(parseDecimal(text))) {
     return t('validation.notNumber');
   }
   if (AMBIGUOUS_DECIMAL_PATTERN.test(text)) {
     return t('validation.ambiguousNumber', {
       whole: text.replace(',', ''),
-      decimal: Number(text.replace(',', '.')),
+      decimal: parseDecimal(text),
     });
   }
   return /[.,]\d{3}0*[1-9]/.test(text) ? t('validation.tooPrecise') : null;
@@ -96,7 +100,7 @@ const optionalDecimal = z
       context.addIssue({ code: 'custom', message });
       return z.NEVER;
     }
-    return Number(text.replace(',', '.'));
+    return parseDecimal(text);
   });
 
 export function buildOptionalNumber(

@@ -5,6 +5,8 @@ import { DAY_MS, getElapsedMs } from '../utils/dates';
 export const RECENT_USE_DAYS = 30;
 /** One use on a new item's first day is not a daily rate. */
 const MIN_OBSERVED_DAYS = 7;
+/** Keeps a quotient such as 6.999999999999999 from losing a whole day. */
+const ROUNDING_TOLERANCE = 1e-9;
 
 export interface ItemOutlook {
   id: string;
@@ -53,7 +55,7 @@ export function getItemOutlook(
         ? 'schedules'
         : 'recentUse',
     dailyQty,
-    daysLeft: runsOut ? Math.floor(qty / dailyQty) : null,
+    daysLeft: runsOut ? Math.floor(qty / dailyQty + ROUNDING_TOLERANCE) : null,
     // Rounded up to whole units.
     orderQty: Math.max(
       0,

@@ -15,4 +15,8 @@ export const validation = {
   tooLarge: 'Must be at most {{max}}',
   notPositive: 'Must be greater than 0',
   negative: 'Must be 0 or more',
+  elephantDeleted: 'An elephant chosen here has been deleted. Choose again.',
+  fenceDeleted: 'This fence section has been deleted. Choose again.',
+  categoryLocked:
+    'The category cannot change while a feeding schedule or treatment course uses this item',
 } as const;

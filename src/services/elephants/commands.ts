@@ -19,6 +19,7 @@ import type {
 import { toLocalDate } from '../../utils/dates';
 import { regenerateToday, requireCurrentOccurrences } from '../care/catchUp';
 import {
+  assertNotFuture,
   assertValid,
   type CommandContext,
   defineCommand,
@@ -135,6 +136,7 @@ export const markElephantDeceased = defineCommand({
   schema: z.object({ id: recordId, deceasedOn: localDate }),
   async execute(context, { id, deceasedOn }) {
     const elephant = await context.repo.elephants.get(id);
+    assertNotFuture('deceasedOn', deceasedOn, toLocalDate(context.now));
     confirmDeath(context, elephant, await describeOrphans(context, elephant));
     await changeLifeStatus(context, [id], 'deceased', deceasedOn);
   },

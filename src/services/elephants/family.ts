@@ -9,13 +9,15 @@ export async function assertValidFamily(
   elephant: ElephantFields,
 ): Promise<void> {
   if (elephant.motherId) {
-    const lineageIds = await repo.elephants.listLineageIds(elephant.motherId);
+    const mother = await repo.elephants.find(elephant.motherId);
+    if (!mother) {
+      rejectField('motherId', t('validation.elephantDeleted'));
+    }
+    const lineageIds = await repo.elephants.listLineageIds(mother.id);
     if (lineageIds.includes(elephant.id)) {
       rejectField('motherId', t('family.loop'));
     }
-    assertValid(
-      validateMother(await repo.elephants.get(elephant.motherId), elephant),
-    );
+    assertValid(validateMother(mother, elephant));
   }
   assertValid(
     validateMotherhood(elephant, await repo.elephants.listCalves(elephant.id)),

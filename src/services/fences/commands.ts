@@ -19,6 +19,7 @@ import {
 } from '../command';
 import {
   findRecordToEdit,
+  findUndeletedRecord,
   getUndeletedRecord,
   requireActiveStaff,
 } from '../records';
@@ -31,7 +32,7 @@ export const saveFence = defineCommand({
   access: 'manager',
   schema: fenceSchema,
   async execute({ repo, now }, fields) {
-    const existing = await repo.fences.find(fields.id);
+    const existing = await findUndeletedRecord(repo.fences, fields.id);
     const section = buildFenceSection(fields, existing, now);
     if (existing) {
       await repo.fences.update(section.id, section);

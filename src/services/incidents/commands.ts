@@ -20,7 +20,11 @@ import {
   requireDeleteConfirmation,
 } from '../command';
 import { replacePhotos } from '../photos';
-import { findRecordToEdit } from '../records';
+import {
+  assertElephantsExist,
+  assertValidLinks,
+  findRecordToEdit,
+} from '../records';
 
 async function refreshContacts(
   { repo }: CommandContext,
@@ -53,6 +57,7 @@ export const saveIncident = defineCommand({
     const { id, elephantId } = fields;
     const existing = await findRecordToEdit(context, repo.incidents, id);
     assertNotFuture('occurredAt', fields.occurredAt, now);
+    await assertValidLinks(context, fields, existing);
     const carcass = existing && (await repo.carcasses.findByIncident(id));
     if (carcass) {
       if (fields.type !== 'death') {
@@ -119,6 +124,7 @@ export const saveCarcass = defineCommand({
       rejectField('root', t('carcasses.notDeath'));
     }
     assertNotFuture('foundOn', fields.foundOn, toLocalDate(now));
+    await assertElephantsExist(context, 'elephantId', [elephantId]);
     await assertNoOtherCarcass(context, elephantId, incidentId);
     const existing = await repo.carcasses.findByIncident(incidentId);
     if (existing) {

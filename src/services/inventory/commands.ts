@@ -21,7 +21,7 @@ import {
   rejectField,
   requireDeleteConfirmation,
 } from '../command';
-import { getUndeletedRecord } from '../records';
+import { findUndeletedRecord, getUndeletedRecord } from '../records';
 import { applyStockChanges } from './stock';
 
 export interface ItemWrite {
@@ -77,18 +77,37 @@ export async function writeItems(
   );
 }
 
+async function listActivePlans(
+  { repo, now }: CommandContext,
+  itemId: string,
+): Promise<Record<'schedules' | 'courses', NamedRecord[]>> {
+  return {
+    schedules: await repo.feedingSchedules.listActiveByItem(itemId),
+    courses: await repo.treatmentCourses.listActiveByItem(
+      itemId,
+      toLocalDate(now),
+    ),
+  };
+}
+
 export const saveItem = defineCommand({
   access: 'manager',
   schema: itemSchema,
   async execute(context, fields) {
     const { items } = context.repo;
-    const existing = await items.find(fields.id);
+    const existing = await findUndeletedRecord(items, fields.id);
     if (
       existing &&
       existing.unit !== fields.unit &&
       (await items.listUsedIds([fields.id])).length > 0
     ) {
       rejectField('unit', t('inventory.unitLocked'));
+    }
+    if (existing && existing.category !== fields.category) {
+      const { schedules, courses } = await listActivePlans(context, fields.id);
+      if (schedules.length + courses.length > 0) {
+        rejectField('category', t('validation.categoryLocked'));
+      }
     }
     await writeItems(context, [{ fields, existing }]);
   },
@@ -144,13 +163,9 @@ export const deleteItem = defineCommand({
   access: 'manager',
   schema: recordIdSchema,
   async execute(context, { id }) {
-    const { repo, now } = context;
+    const { repo } = context;
     const { name } = await getUndeletedRecord(repo.items, id);
-    const schedules = await repo.feedingSchedules.listActiveByItem(id);
-    const courses = await repo.treatmentCourses.listActiveByItem(
-      id,
-      toLocalDate(now),
-    );
+    const { schedules, courses } = await listActivePlans(context, id);
     requireDeleteConfirmation(context, {
       title: t('common.deleteNamed', { name }),
       message: describeItemDeletion([...schedules, ...courses]),

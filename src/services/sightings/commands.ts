@@ -7,7 +7,7 @@ import {
   defineCommand,
   requireDeleteConfirmation,
 } from '../command';
-import { findRecordToEdit } from '../records';
+import { assertElephantsExist, findRecordToEdit } from '../records';
 
 /** A new sighting writes one row per elephant. An edit changes one row. */
 export const saveSighting = defineCommand({
@@ -20,6 +20,7 @@ export const saveSighting = defineCommand({
     if (existing) {
       await repo.sightings.update(id, fields);
     } else {
+      await assertElephantsExist(context, 'elephantIds', elephantIds);
       await repo.sightings.insertMany(
         elephantIds.map((elephantId, index) => ({
           ...fields,

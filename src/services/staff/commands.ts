@@ -3,6 +3,7 @@ import { recordIdSchema } from '../../rules/fields';
 import { assertAllowed } from '../../rules/permissions';
 import { staffSchema } from '../../rules/staff';
 import { BUILT_IN_MANAGER_ID, type Staff } from '../../types/staff';
+import { listIds } from '../../utils/collections';
 import { joinDetails } from '../../utils/text';
 import {
   type CommandContext,
@@ -10,7 +11,7 @@ import {
   requireAnswer,
   requireDeleteConfirmation,
 } from '../command';
-import { getUndeletedRecord } from '../records';
+import { findUndeletedRecord, getUndeletedRecord } from '../records';
 
 /** Blocks until the user names someone to take over the open tasks. */
 async function reassignOpenTasks(
@@ -40,20 +41,33 @@ async function reassignOpenTasks(
   await repo.tasks.reassignOpen(id, successorId);
 }
 
+/** Removes future shifts and ends a running one now, which keeps the hours worked. */
+async function endShifts(
+  { repo, now }: CommandContext,
+  staffId: string,
+): Promise<void> {
+  await repo.shifts.removeFuture(staffId, now);
+  const runningShifts = await repo.shifts.listOverlapping(
+    { start: now, end: now },
+    [staffId],
+  );
+  await repo.shifts.updateByIds(listIds(runningShifts), { end: now });
+}
+
 export const saveStaff = defineCommand({
   access: 'manager',
   schema: staffSchema,
   async execute(context, fields) {
-    const { repo, now } = context;
+    const { repo } = context;
     assertAllowed(fields.id !== BUILT_IN_MANAGER_ID);
-    const existing = await repo.staff.find(fields.id);
+    const existing = await findUndeletedRecord(repo.staff, fields.id);
     if (!existing) {
       await repo.staff.insert({ ...fields, deleted: false });
       return;
     }
     if (existing.active && !fields.active) {
       await reassignOpenTasks(context, existing);
-      await repo.shifts.removeFuture(existing.id, now);
+      await endShifts(context, existing.id);
     }
     await repo.staff.update(fields.id, fields);
   },
@@ -63,14 +77,18 @@ export const deleteStaff = defineCommand({
   access: 'manager',
   schema: recordIdSchema,
   async execute(context, { id }) {
-    const { repo, now } = context;
+    const { repo } = context;
     const staff = await getUndeletedRecord(repo.staff, id);
     await reassignOpenTasks(context, staff);
     requireDeleteConfirmation(context, {
       title: t('common.deleteNamed', { name: staff.name }),
       message: t('staff.deleteMessage'),
     });
-    await repo.shifts.removeFuture(id, now);
+    await endShifts(context, id);
+    // Only its author is offered a draft, so nobody could discard these later.
+    for (const draft of await repo.drafts.listByAuthor(id)) {
+      await repo.drafts.remove(draft.id);
+    }
     await repo.staff.update(id, { active: false, deleted: true });
   },
 });

@@ -17,7 +17,7 @@ import {
   rejectField,
   requireDeleteConfirmation,
 } from '../command';
-import { requireActiveStaff } from '../records';
+import { assertValidLinks, requireActiveStaff } from '../records';
 
 export const saveTask = defineCommand({
   access: 'manager',
@@ -28,6 +28,7 @@ export const saveTask = defineCommand({
     if (existing?.assigneeId !== fields.assigneeId) {
       await requireActiveStaff(context, 'assigneeId', fields.assigneeId);
     }
+    await assertValidLinks(context, fields, existing);
     if (existing) {
       const isRescheduled =
         existing.dueAt !== fields.dueAt || existing.repeat !== fields.repeat;
@@ -93,6 +94,9 @@ export const reopenTask = defineCommand({
   schema: recordIdSchema,
   async execute({ repo }, { id }) {
     const task = await repo.tasks.get(id);
+    if (isTaskOpen(task)) {
+      return;
+    }
     const { name, active } = await repo.staff.get(task.assigneeId);
     if (!active) {
       rejectField('root', t('tasks.assigneeGone', { name }));
