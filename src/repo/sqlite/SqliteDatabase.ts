@@ -14,7 +14,7 @@ import {
 } from './backupFormat';
 import { createRepo } from './createRepo';
 import { type Migration, MIGRATIONS } from './migrations';
-import { applyMigrations, openMigratedDatabase } from './schema';
+import { initializeDatabase, openMigratedDatabase } from './schema';
 import { SqlExecutor } from './SqlExecutor';
 import { listReadTables, listWrittenTables } from './tableAccess';
 import { runTransaction } from './transaction';
@@ -92,7 +92,7 @@ export class SqliteDatabase implements RepoDatabase {
         if (problem) {
           return { status: 'invalid', problem };
         }
-        await applyMigrations(connection, migrations);
+        await initializeDatabase(connection, migrations);
         const repo = createRepo(new SqlExecutor(connection));
         await prepare(repo);
         return { status: 'valid', summary: await repo.reserve.getSummary() };

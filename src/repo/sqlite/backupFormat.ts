@@ -2,7 +2,12 @@ import type { DatabasePort, SqlConnection } from '../../device/ports';
 import type { BackupProblem } from '../../types/backup';
 import type { Instant } from '../../types/common';
 import type { Migration } from './migrations';
-import { APPLICATION_ID, openMigratedDatabase, readPragma } from './schema';
+import {
+  APPLICATION_ID,
+  hasForeignKeyViolations,
+  openMigratedDatabase,
+  readPragma,
+} from './schema';
 
 const REFERENCE_DATABASE = 'schema-reference.db';
 
@@ -73,8 +78,8 @@ export async function findBackupProblem(
   const singletonRows = await connection.execute(
     'SELECT reserve.id FROM reserve, metadata',
   );
-  const violations = await connection.execute('PRAGMA foreign_key_check');
-  return singletonRows.length === 1 && violations.length === 0
-    ? null
-    : 'damaged';
+  return singletonRows.length !== 1 ||
+    (await hasForeignKeyViolations(connection))
+    ? 'damaged'
+    : null;
 }

@@ -7,7 +7,8 @@ import { runTransaction } from './transaction';
 export const APPLICATION_ID = 0x5455534b;
 
 const CONNECTION_PRAGMAS = [
-  'PRAGMA foreign_keys = ON',
+  // With enforcement on, a migration that rebuilds a table would cascade its DROP.
+  'PRAGMA foreign_keys = OFF',
   'PRAGMA synchronous = FULL',
   'PRAGMA secure_delete = ON',
   // 16 MB of decrypted pages.
@@ -22,8 +23,14 @@ export async function readPragma(
   return Number(row?.[name]);
 }
 
+export async function hasForeignKeyViolations(
+  connection: SqlConnection,
+): Promise<boolean> {
+  return (await connection.execute('PRAGMA foreign_key_check')).length > 0;
+}
+
 /** Each migration commits together with its version number. */
-export async function applyMigrations(
+async function applyMigrations(
   connection: SqlConnection,
   migrations: readonly Migration[],
 ): Promise<void> {
@@ -34,14 +41,32 @@ export async function applyMigrations(
     );
   }
   for (const [offset, statements] of migrations.slice(version).entries()) {
+    const nextVersion = version + offset + 1;
     await runTransaction(connection, async () => {
       for (const statement of statements) {
         await connection.execute(statement);
       }
+      if (await hasForeignKeyViolations(connection)) {
+        throw new Error(
+          `The migration to user_version=${nextVersion} violates a foreign key`,
+        );
+      }
       await connection.execute(`PRAGMA application_id = ${APPLICATION_ID}`);
-      await connection.execute(`PRAGMA user_version = ${version + offset + 1}`);
+      await connection.execute(`PRAGMA user_version = ${nextVersion}`);
     });
   }
+}
+
+/** Configures a new connection and migrates its database. */
+export async function initializeDatabase(
+  connection: SqlConnection,
+  migrations: readonly Migration[],
+): Promise<void> {
+  for (const pragma of CONNECTION_PRAGMAS) {
+    await connection.execute(pragma);
+  }
+  await applyMigrations(connection, migrations);
+  await connection.execute('PRAGMA foreign_keys = ON');
 }
 
 export async function openMigratedDatabase(
@@ -52,10 +77,7 @@ export async function openMigratedDatabase(
 ): Promise<SqlConnection> {
   const connection = await databases.open(name, key);
   try {
-    for (const pragma of CONNECTION_PRAGMAS) {
-      await connection.execute(pragma);
-    }
-    await applyMigrations(connection, migrations);
+    await initializeDatabase(connection, migrations);
     return connection;
   } catch (error) {
     await connection.close();

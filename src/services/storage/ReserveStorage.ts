@@ -4,22 +4,23 @@ import { assertAccess } from '../../rules/permissions';
 import type { BackupInspection } from '../../types/backup';
 import type { Reserve } from '../../types/reserve';
 import type { Actor } from '../../types/staff';
-import { createId } from '../../utils/ids';
 import { type JobControl, ProgressReporter } from '../ProgressReporter';
 import { createRandomHex } from '../reserve/secrets';
 import { classifyBackupFile } from './backupFile';
+import {
+  ERASE_PENDING_KEY,
+  HAS_RESERVE_KEY,
+  LIVE_DATABASE,
+  prepareLiveDatabase,
+  RECOVERY_DATABASE,
+  REPLACEMENT_DATABASE,
+  storeKey,
+} from './prepareLiveDatabase';
 
-export const LIVE_DATABASE = 'reserve.db';
+export { LIVE_DATABASE };
+
 /** A backup under inspection. It is discarded at the next start. */
 const STAGED_DATABASE = 'staged.db';
-/** A confirmed restore. Once this file exists, the next start completes the swap. */
-const CONFIRMED_DATABASE = 'confirmed.db';
-const SET_ASIDE_PREFIX = 'set-aside-';
-
-/** Once this setting is written, the next start completes the erase. */
-const ERASE_PENDING_KEY = 'erasePending';
-/** Tells a missing or emptied database from a fresh install. */
-const HAS_RESERVE_KEY = 'hasReserve';
 
 export type ReserveState = 'firstRun' | 'pinSetup' | 'ready';
 
@@ -33,11 +34,19 @@ export class ReserveStorage {
     private readonly device: Device,
   ) {}
 
-  /** Rejects if existing data cannot be opened, and then changes none of it. */
-  async open(): Promise<ReserveState> {
+  /**
+   * Rejects if existing data cannot be opened, and then changes none of it. A
+   * failure of `loadStartupData` counts the same: a restore sets the file aside.
+   */
+  async open(loadStartupData?: () => Promise<void>): Promise<ReserveState> {
     this.isOpen = false;
-    await this.database.reopen(LIVE_DATABASE, () => this.prepareFiles());
+    await this.database.reopen(LIVE_DATABASE, async () => {
+      await this.device.files.clearTemporaryFiles();
+      await this.discardStagedRestore();
+      return prepareLiveDatabase(this.device);
+    });
     const state = await this.readState();
+    await loadStartupData?.();
     this.isOpen = true;
     return state;
   }
@@ -48,7 +57,7 @@ export class ReserveStorage {
     const hadReserve = (await settings.getItem(HAS_RESERVE_KEY)) !== null;
     if (!reserve) {
       if (hadReserve) {
-        throw new Error(`${LIVE_DATABASE} is missing or holds no reserve`);
+        throw new Error(`${LIVE_DATABASE} holds no reserve`);
       }
       return 'firstRun';
     }
@@ -107,13 +116,13 @@ export class ReserveStorage {
     if (!this.stagedKey) {
       throw new Error('commitRestore was called with no valid staged backup');
     }
-    if (!this.isOpen) {
-      await this.setLiveDatabaseAside();
-    }
     if ((await keystore.readKey()) === null) {
-      await this.storeKey(this.stagedKey);
+      await storeKey(keystore, this.stagedKey);
     }
-    await databases.rename(STAGED_DATABASE, CONFIRMED_DATABASE);
+    await databases.rename(
+      STAGED_DATABASE,
+      this.isOpen ? REPLACEMENT_DATABASE : RECOVERY_DATABASE,
+    );
     this.stagedKey = null;
   }
 
@@ -160,65 +169,5 @@ export class ReserveStorage {
     );
     this.stagedKey = inspection.status === 'valid' ? key : null;
     return inspection;
-  }
-
-  private async setLiveDatabaseAside(): Promise<void> {
-    const { databases } = this.device;
-    await this.database.close();
-    if ((await databases.listNames()).includes(LIVE_DATABASE)) {
-      await databases.rename(
-        LIVE_DATABASE,
-        `${SET_ASIDE_PREFIX}${createId()}.db`,
-      );
-    }
-  }
-
-  /** Completes an interrupted erase or restore, and returns the database key. */
-  private async prepareFiles(): Promise<string> {
-    const { databases, keystore, settings, files } = this.device;
-    await files.clearTemporaryFiles();
-    if (await settings.getItem(ERASE_PENDING_KEY)) {
-      await this.removeAllData();
-    }
-    await this.discardStagedRestore();
-    const names = await databases.listNames();
-    const isRestorePending = names.includes(CONFIRMED_DATABASE);
-    if (isRestorePending) {
-      await databases.remove(LIVE_DATABASE);
-      await databases.rename(CONFIRMED_DATABASE, LIVE_DATABASE);
-    }
-    const hasLiveDatabase = isRestorePending || names.includes(LIVE_DATABASE);
-    if (
-      !hasLiveDatabase &&
-      names.some((name) => name.startsWith(SET_ASIDE_PREFIX))
-    ) {
-      throw new Error(
-        `${LIVE_DATABASE} was set aside and no backup has replaced it`,
-      );
-    }
-    const key = await keystore.readKey();
-    if (key === null && hasLiveDatabase) {
-      throw new Error(`The keystore has no key for ${LIVE_DATABASE}`);
-    }
-    return key ?? this.storeKey(createRandomHex(32));
-  }
-
-  /** Reads the key back before any data depends on it. */
-  private async storeKey(key: string): Promise<string> {
-    await this.device.keystore.writeKey(key);
-    if ((await this.device.keystore.readKey()) !== key) {
-      throw new Error('The keystore did not return the key that was written');
-    }
-    return key;
-  }
-
-  /** Settings go last, because they hold the marker that resumes this. */
-  private async removeAllData(): Promise<void> {
-    const { databases, keystore, settings } = this.device;
-    for (const name of await databases.listNames()) {
-      await databases.remove(name);
-    }
-    await keystore.removeKey();
-    await settings.clear();
   }
 }
