@@ -84,35 +84,56 @@ export function listTimeSlots(
   );
 }
 
+export type DayEntry = Pick<Occurrence, 'dueTime' | 'dueAt' | 'loggedAt'>;
+
+export interface MovedTime {
+  newTime: LocalTime;
+  /** Whether the occurrence at the old time is logged or due, and therefore stays. */
+  isSettled: boolean;
+}
+
+function getMinutesToNearest(
+  time: LocalTime,
+  others: readonly LocalTime[],
+): number {
+  return Math.min(
+    MINUTES_PER_DAY,
+    ...others.map((other) => Math.abs(toMinutes(other) - toMinutes(time))),
+  );
+}
+
 /**
- * The new times of an edited plan that must wait until tomorrow. An occurrence
- * that is logged or already due stays, so if its time was moved, the nearest
- * added time would repeat it today.
+ * Pairs each of one day's occurrences whose time has left `planTimes` with the
+ * nearest time that has joined it. Settled occurrences are paired first.
  */
-export function listDeferredTimes(
-  todaysOccurrences: readonly Occurrence[],
-  newTimes: readonly LocalTime[],
+export function listMovedTimes(
+  occurrences: readonly DayEntry[],
+  planTimes: readonly LocalTime[],
   now: Instant,
-): LocalTime[] {
-  const addedTimes = newTimes.filter(
-    (time) => !todaysOccurrences.some(({ dueTime }) => dueTime === time),
+): MovedTime[] {
+  const addedTimes = planTimes.filter(
+    (time) => !occurrences.some(({ dueTime }) => dueTime === time),
   );
-  const movedOccurrences = todaysOccurrences.filter(
-    ({ dueTime, dueAt, loggedAt }) =>
-      !newTimes.includes(dueTime) && (loggedAt !== null || dueAt <= now),
-  );
-  const deferredTimes: LocalTime[] = [];
-  for (const { dueTime } of movedOccurrences) {
-    const getDistance = (time: LocalTime): number =>
-      Math.abs(toMinutes(time) - toMinutes(dueTime));
-    const [nearestTime] = addedTimes
-      .filter((time) => !deferredTimes.includes(time))
-      .sort((first, second) => getDistance(first) - getDistance(second));
-    if (nearestTime) {
-      deferredTimes.push(nearestTime);
-    }
-  }
-  return deferredTimes;
+  return occurrences
+    .filter(({ dueTime }) => !planTimes.includes(dueTime))
+    .map(({ dueTime, dueAt, loggedAt }) => ({
+      dueTime,
+      isSettled: loggedAt !== null || dueAt <= now,
+      distance: getMinutesToNearest(dueTime, addedTimes),
+    }))
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, addedTimes.length)
+    .sort((first, second) => Number(second.isSettled) - Number(first.isSettled))
+    .flatMap(({ dueTime, isSettled }) => {
+      const newTime = addedTimes
+        .sort(
+          (first, second) =>
+            getMinutesToNearest(first, [dueTime]) -
+            getMinutesToNearest(second, [dueTime]),
+        )
+        .shift();
+      return newTime ? { newTime, isSettled } : [];
+    });
 }
 
 type LastDose = Pick<TreatmentCourse, 'lastDoseDate' | 'lastDoseTime'>;
@@ -135,6 +156,22 @@ export function getLastDose(
         lastDoseDate: addDays(startDate, dayCount - 1),
         lastDoseTime: times.at(-1) ?? '23:59',
       };
+}
+
+/** An edit keeps the number of doses that were carried over to the last day. */
+export function getEditedLastDose(
+  existing: TreatmentCourse,
+  changes: Pick<TreatmentCourse, 'dayCount' | 'times'>,
+): LastDose {
+  const { startDate, dayCount, times, lastDoseDate, lastDoseTime } = existing;
+  const carriedCount =
+    lastDoseDate === addDays(startDate, dayCount)
+      ? times.filter((time) => time <= lastDoseTime).length
+      : 0;
+  return getLastDose(
+    { ...changes, startDate },
+    changes.times.slice(0, carriedCount).at(-1),
+  );
 }
 
 export function getCourseStatus(

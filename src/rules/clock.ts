@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { t } from '../i18n';
-import type { Instant } from '../types/common';
+import type { Instant, LocalDate } from '../types/common';
 import type { Metadata } from '../types/reserve';
 import {
   countDaysBetween,
@@ -16,6 +16,11 @@ const BACKWARD_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export type ClockProblem = 'ahead' | 'behind';
 
+/** True in either direction. */
+export function isLongJump(from: LocalDate, to: LocalDate): boolean {
+  return Math.abs(countDaysBetween(from, to)) > MAX_UNCONFIRMED_JUMP_DAYS;
+}
+
 export function findClockProblem(
   { lastWriteAt, generatedThrough }: Metadata,
   now: Instant,
@@ -23,10 +28,11 @@ export function findClockProblem(
   if (lastWriteAt && getElapsedMs(now, lastWriteAt) > BACKWARD_TOLERANCE_MS) {
     return 'behind';
   }
+  const today = toLocalDate(now);
   if (
     generatedThrough &&
-    countDaysBetween(generatedThrough, toLocalDate(now)) >
-      MAX_UNCONFIRMED_JUMP_DAYS
+    generatedThrough < today &&
+    isLongJump(generatedThrough, today)
   ) {
     return 'ahead';
   }

@@ -2,14 +2,15 @@ import type { DueWindow, Occurrence, RoundSummary } from '../types/care';
 import type { Instant } from '../types/common';
 import type { Actor } from '../types/staff';
 import {
-  addDays,
   addMilliseconds,
   DAY_MS,
   getElapsedMs,
   HOUR_MS,
   MINUTE_MS,
   toInstant,
+  toInterval,
   toLocalDate,
+  toLocalTime,
 } from '../utils/dates';
 
 const RANGER_UNDO_MS = 10 * MINUTE_MS;
@@ -22,13 +23,24 @@ export function getOverdueCutoff(now: Instant): Instant {
   return addMilliseconds(now, -HOUR_MS);
 }
 
-/** Reaches back 24 hours, so that last night's feeding stays in the list. */
+/** All of today and the last 24 hours, so that last night's feeding stays in the list. */
 export function getDueWindow(now: Instant): DueWindow {
+  const today = toLocalDate(now);
+  const { start, end } = toInterval({ from: today, to: today });
+  const dayAgo = addMilliseconds(now, -DAY_MS);
   return {
-    start: addMilliseconds(now, -DAY_MS),
+    start: dayAgo < start ? dayAgo : start,
     overdueAt: getOverdueCutoff(now),
-    end: toInstant(addDays(toLocalDate(now), 1)),
+    end,
   };
+}
+
+/**
+ * The prefix of the ids of occurrences due at `instant`. A range of ids holds
+ * whole rounds, whereas `dueAt` can vary in a round after a time zone change.
+ */
+export function toRoundId(instant: Instant): string {
+  return `${toLocalDate(instant)}T${toLocalTime(instant)}`;
 }
 
 /** Reads the due date and time from the start of an occurrence's id. */

@@ -1,6 +1,7 @@
 import type { Alert, AlertGroupRow, AlertSummary } from '../../types/alerts';
-import type { Page, PageRequest } from '../../types/common';
+import type { Page, PageRequest, Period } from '../../types/common';
 import { AlertGenerator } from './AlertGenerator';
+import { matchDueIn } from './OccurrenceGenerator';
 import { joinConditions, type Sql, sql } from './sql';
 import type { SqlExecutor } from './SqlExecutor';
 import { Table } from './Table';
@@ -109,6 +110,14 @@ export class AlertRepo extends Table<Alert> {
       SELECT ${elephantId}
       UNION ALL SELECT id FROM feedingLog WHERE elephantId = ${elephantId}
       UNION ALL SELECT id FROM dose WHERE elephantId = ${elephantId})`);
+  }
+
+  /** Removes the alerts of the pending feedings and doses in `period`. */
+  removeByPendingOccurrences(period: Period): Promise<void> {
+    const isPending = sql`loggedAt IS NULL AND ${matchDueIn(period)}`;
+    return this.removeWhere(sql`refId IN (
+      SELECT id FROM feedingLog WHERE ${isPending}
+      UNION ALL SELECT id FROM dose WHERE ${isPending})`);
   }
 
   /** Also recounts each affected group on its first remaining alert. */

@@ -1,5 +1,10 @@
-import type { PlanScope, RoundKey, TimeSlot } from '../../types/care';
-import type { Instant, LocalDate, LocalTime } from '../../types/common';
+import type {
+  Occurrence,
+  PlanScope,
+  RoundKey,
+  TimeSlot,
+} from '../../types/care';
+import type { Instant, LocalDate, LocalTime, Period } from '../../types/common';
 import { joinConditions, type Sql, sql } from './sql';
 import type { SqlExecutor } from './SqlExecutor';
 
@@ -10,6 +15,19 @@ export interface PlanSource {
   matchUnfinished(date: LocalDate): Sql;
   /** Whether the plan occurs on the day of `slot`, a `TimeSlot` row. */
   matchSlot: Sql;
+}
+
+export interface PlannedOccurrence extends Pick<
+  Occurrence,
+  'scheduleId' | 'dueDate' | 'dueTime' | 'dueAt' | 'loggedAt'
+> {
+  /** The plan's current times, as JSON. */
+  planTimes: string;
+}
+
+/** Ids start with the due date, so a period is a range of the primary key. */
+export function matchDueIn({ from, to }: Period, idColumn = sql`id`): Sql {
+  return sql`${idColumn} BETWEEN ${`${from}T00`} AND ${`${to}T24`}`;
 }
 
 function matchScope(
@@ -50,6 +68,7 @@ export class OccurrenceGenerator {
   async insertOccurrences(
     slots: readonly TimeSlot[],
     scope: PlanScope,
+    excludedIds: readonly string[],
   ): Promise<void> {
     if (!slots[0]) {
       return;
@@ -57,44 +76,69 @@ export class OccurrenceGenerator {
     await this.db.execute(sql`
       INSERT INTO ${this.table}
         (id, scheduleId, elephantId, itemId, qty, dueDate, dueTime, dueAt)
-      SELECT dueDate || 'T' || dueTime || '/' || plan.id, plan.id,
+      SELECT dueDate || 'T' || dueTime || '/' || plan.id AS occurrenceId, plan.id,
         elephantId, itemId, qty, dueDate, dueTime, dueAt
       FROM ${selectSlots(slots)} AS slot
       CROSS JOIN ${this.selectRunningPlans(slots[0].dueDate, scope)} AS plan
       WHERE instr(plan.times, slot.dueTime) AND ${this.plans.matchSlot}
+        AND occurrenceId NOT IN ${excludedIds}
       ON CONFLICT (id) DO NOTHING`);
   }
 
-  removeUpcoming(now: Instant, scope: PlanScope): Promise<void> {
-    return this.db.execute(sql`
-      DELETE FROM ${this.table}
-      WHERE loggedAt IS NULL AND dueAt > ${now}
-        AND ${matchScope(scope, sql`scheduleId`)}`);
-  }
-
-  /** Of `ids`, removes the upcoming ones whose plan has stopped or dropped their time. */
-  removeUnplanned(now: Instant, ids: readonly string[]): Promise<void> {
-    return this.db.execute(sql`
-      DELETE FROM ${this.table} WHERE id IN ${ids} AND dueAt > ${now} AND NOT EXISTS (
-        SELECT 1 FROM ${this.plans.table} AS plan
-        CROSS JOIN elephant ON elephant.id = plan.elephantId
-        WHERE plan.id = scheduleId AND plan.active = 1 AND lifeStatus = 'active'
-          AND instr(plan.times, dueTime))`);
-  }
-
-  listUpcomingRounds(after: Instant): Promise<RoundKey[]> {
+  /** The occurrences in `period` of each running plan that has one at a time it has dropped. */
+  listOfRetimedPlans(
+    period: Period,
+    scope: PlanScope,
+  ): Promise<PlannedOccurrence[]> {
+    const matchPlan = (alias: Sql): Sql => sql`
+      ${alias}.elephantId = plan.elephantId AND ${alias}.scheduleId = plan.id
+      AND ${matchDueIn(period, sql`${alias}.id`)}`;
     return this.db.selectAll(sql`
-      SELECT DISTINCT +dueDate AS dueDate, dueTime FROM ${this.table}
-      WHERE loggedAt IS NULL AND dueAt > ${after}`);
+      SELECT scheduleId, dueDate, dueTime, dueAt, loggedAt, plan.times AS planTimes
+      FROM ${this.selectRunningPlans(period.from, scope)} AS plan
+      CROSS JOIN ${this.table} AS occurrence ON ${matchPlan(sql`occurrence`)}
+      WHERE EXISTS (SELECT 1 FROM ${this.table} AS dropped
+        WHERE ${matchPlan(sql`dropped`)} AND NOT instr(plan.times, dropped.dueTime))`);
   }
 
-  /** Moves pending occurrences to the instants in `slots`. */
-  updateDueInstants(slots: readonly TimeSlot[]): Promise<void> {
+  /** Removes the pending occurrences in `period`, or only those due after `after`. */
+  removePending(
+    period: Period,
+    scope: PlanScope,
+    after?: Instant,
+  ): Promise<void> {
+    const condition = joinConditions([
+      matchDueIn(period),
+      matchScope(scope, sql`scheduleId`),
+      after && sql`+dueAt > ${after}`,
+    ]);
+    return this.db.execute(
+      sql`DELETE FROM ${this.table} WHERE loggedAt IS NULL AND ${condition}`,
+    );
+  }
+
+  /** The last date that has an occurrence, or `minimum` if that is later. */
+  async getLatestDate(minimum: LocalDate): Promise<LocalDate> {
+    const [date] = await this.db.selectValues(sql`
+      SELECT dueDate AS value FROM ${this.table}
+      WHERE dueDate > ${minimum} ORDER BY dueDate DESC LIMIT 1`);
+    return date ?? minimum;
+  }
+
+  listUpcomingRounds(period: Period, now: Instant): Promise<RoundKey[]> {
+    return this.db.selectAll(sql`
+      SELECT DISTINCT dueDate, dueTime FROM ${this.table}
+      WHERE dueDate BETWEEN ${period.from} AND ${period.to} AND dueAt > ${now}`);
+  }
+
+  /** Moves pending occurrences that are not yet due to the instants in `slots`. */
+  updateDueInstants(slots: readonly TimeSlot[], now: Instant): Promise<void> {
+    const { table } = this;
     return this.db.execute(sql`
-      UPDATE ${this.table} SET dueAt = slot.dueAt
+      UPDATE ${table} SET dueAt = slot.dueAt
       FROM ${selectSlots(slots)} AS slot
-      WHERE ${this.table}.dueDate = slot.dueDate
-        AND ${this.table}.dueTime = slot.dueTime AND loggedAt IS NULL`);
+      WHERE ${table}.dueDate = slot.dueDate AND ${table}.dueTime = slot.dueTime
+        AND +loggedAt IS NULL AND ${table}.dueAt > ${now}`);
   }
 
   /** A plan runs while both it and its elephant are active. */

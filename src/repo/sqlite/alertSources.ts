@@ -29,6 +29,8 @@ export interface AlertSource {
 
 const ELEPHANT_NAME = selectName('elephant', 'elephantId').text;
 const FENCE_NAME = selectName('fenceSection', 'fenceId').text;
+const IS_FENCE_UNDELETED =
+  '(SELECT deleted = 0 FROM fenceSection WHERE id = fenceId)';
 
 function buildOverdueSource(table: string, priority: string): AlertSource {
   return {
@@ -69,10 +71,9 @@ export const ALERT_SOURCES: Record<AlertKind, AlertSource> = {
   },
   critical_health: {
     table: 'elephant',
-    condition: "healthStatus = 'critical'",
+    condition: "healthStatus = 'critical' AND lifeStatus = 'active'",
     marker: 'criticalAlerted',
     episode: 'criticalEpisode',
-    filter: "lifeStatus = 'active'",
     subject: 'name',
     priority: '4',
     isGrouped: false,
@@ -82,6 +83,7 @@ export const ALERT_SOURCES: Record<AlertKind, AlertSource> = {
     condition: "status <> 'ok'",
     marker: 'statusAlerted',
     episode: 'status',
+    filter: IS_FENCE_UNDELETED,
     refId: 'fenceId',
     subject: FENCE_NAME,
     selectVariant: () => sql`status`,
@@ -94,7 +96,7 @@ export const ALERT_SOURCES: Record<AlertKind, AlertSource> = {
     marker: 'voltageAlerted',
     episode: 'voltageKv',
     // An inspection that is not ok has its own alert already.
-    filter: `status = 'ok'
+    filter: `status = 'ok' AND ${IS_FENCE_UNDELETED}
       AND voltageKv < (SELECT minVoltageKv FROM fenceSection WHERE id = fenceId)`,
     dedupeKey: 'id',
     refId: 'fenceId',
@@ -133,7 +135,10 @@ export const ALERT_SOURCES: Record<AlertKind, AlertSource> = {
     priority: '1',
     isGrouped: true,
   },
-  overdue_feeding: buildOverdueSource('feedingLog', '2'),
+  overdue_feeding: {
+    ...buildOverdueSource('feedingLog', '2'),
+    filter: '(SELECT deleted = 0 FROM feedingSchedule WHERE id = scheduleId)',
+  },
   overdue_dose: buildOverdueSource('dose', '3'),
   overdue_task: {
     table: 'task',

@@ -22,7 +22,7 @@ import {
   requireConfirmation,
 } from '../command';
 import { applyStockChanges, reverseStockChanges } from '../inventory/stock';
-import { getOccurrenceRepo } from './catchUp';
+import { getOccurrenceRepo, replanUndone } from './catchUp';
 
 type LogEntry = Pick<Occurrence, 'doneAt' | 'skipped' | 'byId' | 'loggedAt'> &
   FeedingObservation;
@@ -101,13 +101,9 @@ async function undoEntries(
   kind: CareKind,
   occurrences: readonly Occurrence[],
 ): Promise<void> {
-  const ids = listIds(occurrences);
-  await reverseStockChanges(context, ids);
+  await reverseStockChanges(context, listIds(occurrences));
   await writeEntry(context, kind, occurrences, EMPTY_ENTRY);
-  await getOccurrenceRepo(context.repo, kind).generator.removeUnplanned(
-    context.now,
-    ids,
-  );
+  await replanUndone(context, kind, occurrences);
 }
 
 /** Marks a feeding or dose done. On a logged feeding it amends the observation. */

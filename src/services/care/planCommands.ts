@@ -2,20 +2,16 @@ import { t } from '../../i18n';
 import { formatList } from '../../i18n/format';
 import {
   feedingScheduleSchema,
+  getEditedLastDose,
   getLastDose,
-  listDeferredTimes,
+  listMovedTimes,
   treatmentCourseSchema,
 } from '../../rules/carePlans';
 import { recordIdSchema } from '../../rules/fields';
 import type { CareKind, CarePlan, FeedingSchedule } from '../../types/care';
 import type { LocalTime } from '../../types/common';
 import { listIds } from '../../utils/collections';
-import {
-  countDaysBetween,
-  getWeekday,
-  toInstant,
-  toLocalDate,
-} from '../../utils/dates';
+import { getWeekday, toInstant, toLocalDate } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import {
   type CommandContext,
@@ -32,7 +28,7 @@ import {
   requireCurrentOccurrences,
 } from './catchUp';
 
-/** Asks whether a new plan counts today's passed times, and returns those left out. */
+/** Asks whether the passed ones of `times` count today, and returns those left out. */
 function chooseOmittedTimes(
   context: CommandContext,
   kind: CareKind,
@@ -68,10 +64,11 @@ function startPlans(
     context,
     kind,
     { planIds },
-    ({ dueTime }) => !omittedTimes.includes(dueTime),
+    (time) => !omittedTimes.includes(time),
   );
 }
 
+/** Asks before an occurrence that is still to come is lost to a time that has passed. */
 async function regenerateEditedPlan(
   context: CommandContext,
   kind: CareKind,
@@ -82,12 +79,15 @@ async function regenerateEditedPlan(
     plan,
     toLocalDate(now),
   );
-  const deferredTimes = listDeferredTimes(todaysOccurrences, plan.times, now);
+  const movedTimes = listMovedTimes(todaysOccurrences, plan.times, now)
+    .filter(({ isSettled }) => plan.active && !isSettled)
+    .map(({ newTime }) => newTime);
+  const omittedTimes = chooseOmittedTimes(context, kind, movedTimes.sort());
   await regenerateToday(
     context,
     kind,
     { planIds: [plan.id] },
-    ({ dueAt, dueTime }) => dueAt > now && !deferredTimes.includes(dueTime),
+    (time) => movedTimes.includes(time) && !omittedTimes.includes(time),
   );
 }
 
@@ -183,15 +183,9 @@ export const saveTreatmentCourse = defineCommand({
     const existing = await repo.treatmentCourses.find(fields.id);
     if (existing) {
       const course = { ...existing, ...fields };
-      const hasOmittedDoses =
-        countDaysBetween(existing.startDate, existing.lastDoseDate) ===
-        existing.dayCount;
       await repo.treatmentCourses.update(course.id, {
         ...fields,
-        ...getLastDose(
-          course,
-          hasOmittedDoses ? existing.lastDoseTime : undefined,
-        ),
+        ...getEditedLastDose(existing, fields),
       });
       await regenerateEditedPlan(context, 'dose', course);
       return;

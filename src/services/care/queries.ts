@@ -1,4 +1,8 @@
-import { canUndoOccurrence, getDueWindow } from '../../rules/occurrences';
+import {
+  canUndoOccurrence,
+  getDueWindow,
+  toRoundId,
+} from '../../rules/occurrences';
 import type {
   CareKind,
   DailyIntake,
@@ -35,16 +39,18 @@ export async function listRounds(
   kind: CareKind,
   date: LocalDate,
 ): Promise<RoundSummary[]> {
-  const from = date === toLocalDate(now) ? addDays(date, -1) : date;
-  const rounds = await getOccurrenceRepo(repo, kind).listRounds({
-    from,
+  const occurrences = getOccurrenceRepo(repo, kind);
+  if (date !== toLocalDate(now)) {
+    return occurrences.listRounds({ from: date, to: date });
+  }
+  const { start } = getDueWindow(now);
+  const rounds = await occurrences.listRounds({
+    from: toLocalDate(start),
     to: date,
   });
-  const { start } = getDueWindow(now);
   return rounds.filter(
-    (round) =>
-      round.dueDate === date ||
-      (round.pendingCount > 0 && round.dueAt >= start),
+    ({ id, dueDate, pendingCount }) =>
+      dueDate === date || (pendingCount > 0 && id >= toRoundId(start)),
   );
 }
 

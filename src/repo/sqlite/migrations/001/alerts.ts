@@ -40,7 +40,8 @@ export const ALERT_SCHEMA = [
   `CREATE INDEX unalerted_overdue_task ON task (dueAt)
     WHERE isOpen = 1 AND overdueAlerted IS NOT dueAt`,
   `CREATE INDEX unalerted_critical_health ON elephant (id)
-    WHERE healthStatus = 'critical' AND criticalAlerted IS NOT criticalEpisode`,
+    WHERE healthStatus = 'critical' AND lifeStatus = 'active'
+      AND criticalAlerted IS NOT criticalEpisode`,
   `CREATE INDEX unalerted_weight_loss ON medicalRecord (date)
     WHERE weightKg IS NOT NULL AND weightAlerted IS NOT weightKg`,
 ];
