@@ -1,9 +1,13 @@
+/** `toLowerCase` writes it at the end of a word, which a search prefix is not. */
+const GREEK_FINAL_SIGMA = /ς/g;
+
 /** Removes case, accents and repeated spaces, for searching and matching. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    .replace(GREEK_FINAL_SIGMA, 'σ')
     .replace(/\s+/g, ' ')
     .trim();
 }

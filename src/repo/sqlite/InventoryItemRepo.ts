@@ -5,7 +5,7 @@ import type {
   ItemFilter,
 } from '../../types/inventory';
 import { matchName, NAME_COLUMNS } from './nameColumns';
-import { sql } from './sql';
+import { type Sql, sql } from './sql';
 import type { SqlExecutor } from './SqlExecutor';
 import { selectUsedQty } from './StockMovementRepo';
 import { Table } from './Table';
@@ -27,6 +27,18 @@ const DEFINITION: TableDefinition<InventoryItem> = {
   derivedColumns: NAME_COLUMNS,
   csv: { fileName: 'inventory_items' },
 };
+
+/** Today's pending doses of the course aliased `course`, plus those of later days. */
+function countRemainingDoses(today: LocalDate): Sql {
+  return sql`(
+    (SELECT count(*) FROM dose
+      WHERE dose.elephantId = course.elephantId AND dose.id > ${today}
+        AND scheduleId = course.id AND loggedAt IS NULL)
+    + iif(lastDoseDate > ${today},
+      (julianday(lastDoseDate) - julianday(${today}) - 1) * json_array_length(times)
+        + (SELECT count(*) FROM json_each(times) WHERE value <= lastDoseTime),
+      0))`;
+}
 
 export class InventoryItemRepo extends Table<InventoryItem> {
   private readonly selectRows = sql`SELECT ${this.columns}, sortKey FROM inventoryItem`;
@@ -94,13 +106,23 @@ export class InventoryItemRepo extends Table<InventoryItem> {
       ) AS schedules ON schedules.itemId = item.id
       LEFT JOIN (
         SELECT itemId, sum(qty * json_array_length(times)) AS courseDailyQty,
-          sum(qty * json_array_length(times) * min(dayCount,
-            julianday(lastDoseDate) - julianday(${today}) + 1)) AS courseRemainingQty
-        FROM treatmentCourse CROSS JOIN elephant ON elephant.id = elephantId
+          sum(qty * ${countRemainingDoses(today)}) AS courseRemainingQty
+        FROM treatmentCourse AS course CROSS JOIN elephant ON elephant.id = elephantId
         WHERE lastDoseDate >= ${today} AND active = 1 AND lifeStatus = 'active'
         GROUP BY +itemId
       ) AS courses ON courses.itemId = item.id
       WHERE deleted = 0 ORDER BY category, sortKey`);
+  }
+
+  /** The ids, among `ids`, that an active schedule or an unfinished course uses. */
+  listIdsWithActivePlans(
+    ids: readonly string[],
+    today: LocalDate,
+  ): Promise<string[]> {
+    return this.db.selectValues(sql`
+      SELECT itemId AS value FROM feedingSchedule WHERE itemId IN ${ids} AND active = 1
+      UNION SELECT itemId FROM treatmentCourse
+      WHERE itemId IN ${ids} AND active = 1 AND lastDoseDate >= ${today}`);
   }
 
   /** The ids, among `ids`, whose unit some record depends on. */

@@ -75,8 +75,15 @@ export class ShiftRepo extends Table<Shift> {
   }
 
   removeFuture(staffId: string, now: Instant): Promise<void> {
+    return this.removeFutureByStaffIds([staffId], now);
+  }
+
+  removeFutureByStaffIds(
+    staffIds: readonly string[],
+    now: Instant,
+  ): Promise<void> {
     return this.db.execute(sql`
       DELETE FROM shift
-      WHERE staffId = ${staffId} AND shift.end > ${now} AND shift.start > ${now}`);
+      WHERE staffId IN ${staffIds} AND shift.end > ${now} AND shift.start >= ${now}`);
   }
 }

@@ -77,6 +77,13 @@ export class TaskRepo extends Table<Task> {
     return count;
   }
 
+  listOpenAssigneeIds(): Promise<string[]> {
+    // The plus keeps the planner on the index of open tasks.
+    return this.db.selectValues(
+      sql`SELECT DISTINCT +assigneeId AS value FROM task WHERE isOpen = 1`,
+    );
+  }
+
   reassignOpen(fromStaffId: string, toStaffId: string): Promise<void> {
     return this.db.execute(sql`
       UPDATE task SET assigneeId = ${toStaffId}

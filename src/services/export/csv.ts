@@ -4,8 +4,11 @@ import Papa from 'papaparse';
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** papaparse's own pattern misses text that has a line break. */
-const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+/**
+ * papaparse's own pattern misses text that has a line break. Text that looks
+ * escaped already is escaped again, so that an import can restore it.
+ */
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 type Cell = string | number | null;
 
