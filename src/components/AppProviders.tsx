@@ -16,6 +16,8 @@ import { layoutStyles } from './layout';
 
 /** Below this width, measured in normal-size text, columns stack. */
 const MIN_TWO_COLUMN_WIDTH = 305;
+/** Wider screens keep a large phone's layout. */
+const MAX_PHONE_WIDTH = 412;
 
 export const AppProviders = observer(function Providers({
   stores,
@@ -26,12 +28,16 @@ export const AppProviders = observer(function Providers({
   const { width, fontScale } = useWindowDimensions();
   const scheme = colorScheme === 'system' ? systemScheme : colorScheme;
   const textScale = TEXT_SCALES[textSize];
-  const isCramped =
-    textSize === 'largest' ||
-    width / (textScale * fontScale) < MIN_TWO_COLUMN_WIDTH;
+  const scaledWidth =
+    Math.min(width, MAX_PHONE_WIDTH) / (textScale * fontScale);
   const appearance = useMemo(
-    (): Appearance => ({ scheme, textScale, isCramped }),
-    [scheme, textScale, isCramped],
+    (): Appearance => ({
+      scheme,
+      textScale,
+      scaledWidth,
+      isCramped: scaledWidth < MIN_TWO_COLUMN_WIDTH,
+    }),
+    [scheme, textScale, scaledWidth],
   );
 
   function observeTouch(): boolean {

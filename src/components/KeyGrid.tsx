@@ -19,13 +19,27 @@ export type KeyOption<Value> = Option<Value> & Partial<StatusStyle>;
 interface Props<Value> {
   label: string;
   options: readonly KeyOption<Value>[];
+  /** Fewer columns are used if the longest word would not fit. */
   columnCount: number;
-  /** The column count when the text is large. */
-  crampedColumnCount?: number;
   /** Without it the keys are buttons that act at once. */
   value?: Value | null;
   isDisabled?: boolean;
   onChange(value: Value): unknown;
+}
+
+/** Estimates in points, for normal-size text. */
+const CHARACTER_WIDTH = 7;
+const KEY_MARGIN = 16;
+
+function countFittingColumns(
+  options: readonly Option<unknown>[],
+  scaledWidth: number,
+): number {
+  const wordLengths = options
+    .flatMap(({ label }) => label.split(/[ -]/))
+    .map((word) => word.length);
+  const keyWidth = Math.max(...wordLengths) * CHARACTER_WIDTH + KEY_MARGIN;
+  return Math.max(1, Math.floor((scaledWidth - 2 * SPACE.lg) / keyWidth));
 }
 
 /** Large keys for gloved hands. */
@@ -33,14 +47,13 @@ export function KeyGrid<Value>({
   label,
   options,
   columnCount,
-  crampedColumnCount = 2,
   value,
   isDisabled,
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const { isCramped } = useAppearance();
+  const { scaledWidth } = useAppearance();
   const isChoice = value !== undefined;
 
   function renderKey(option: KeyOption<Value>): ReactElement {
@@ -78,7 +91,7 @@ export function KeyGrid<Value>({
     <Stack gap="sm" role={isChoice ? 'radiogroup' : 'group'} aria-label={label}>
       {splitIntoChunks(
         options,
-        isCramped ? crampedColumnCount : columnCount,
+        Math.min(columnCount, countFittingColumns(options, scaledWidth)),
       ).map((row, index) => (
         <View key={index} style={styles.row}>
           {row.map(renderKey)}

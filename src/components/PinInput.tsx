@@ -10,6 +10,7 @@ interface Props {
   autoFocus?: boolean;
   isDisabled?: boolean;
   onChange(pin: string): void;
+  onSubmit?: () => void;
 }
 
 export function PinInput({
@@ -18,6 +19,7 @@ export function PinInput({
   autoFocus = false,
   isDisabled,
   onChange,
+  onSubmit,
 }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
@@ -42,6 +44,8 @@ export function PinInput({
       onTextChange={onChange}
       textInputProps={{
         'aria-label': label,
+        onSubmitEditing: onSubmit,
+        submitBehavior: 'submit',
         autoComplete: 'off',
         textContentType: 'none',
         importantForAutofill: 'no',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../hooks/useAppNavigation';
+import { closeScreen, useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppStores } from '../hooks/useAppStores';
 import { t } from '../i18n';
 import type { Command } from '../services/command';
@@ -28,7 +28,7 @@ export function RecordActions({
   async function deleteRecord(): Promise<void> {
     if (await commands.run(deleteCommand, { id })) {
       await onDeleted?.();
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 

@@ -11,7 +11,7 @@ import {
 import type { z } from 'zod';
 import type { FieldErrors } from '../rules/fields';
 import type { Command } from '../services/command';
-import { useAppNavigation } from './useAppNavigation';
+import { closeScreen, useAppNavigation } from './useAppNavigation';
 import { useAppStores } from './useAppStores';
 
 export interface AppForm<
@@ -80,7 +80,7 @@ export function useCommandForm<Values extends FieldValues, Value>(
     const result = await commands.submit(command, values);
     if (result.status === 'saved') {
       form.markSaved();
-      await (onSaved ? onSaved(values, result.value) : navigation.goBack());
+      await (onSaved ? onSaved(values, result.value) : closeScreen(navigation));
     }
     return result.status === 'invalid' ? result.fieldErrors : undefined;
   });

@@ -11,3 +11,13 @@ export type ScreenProps<Name extends keyof RouteParams> =
 export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
   return useNavigation();
 }
+
+/** For use after an `await`, by when the user may have left for another screen. */
+export function closeScreen(navigation: {
+  isFocused(): boolean;
+  goBack(): void;
+}): void {
+  if (navigation.isFocused()) {
+    navigation.goBack();
+  }
+}

@@ -5,6 +5,8 @@ import { type Palette, PALETTES } from '../theme/palette';
 export interface Appearance {
   scheme: keyof typeof PALETTES;
   textScale: number;
+  /** The screen's width divided by the text scale: the room that text has. */
+  scaledWidth: number;
   /** True where side-by-side content no longer fits and must stack. */
   isCramped: boolean;
 }
@@ -12,6 +14,7 @@ export interface Appearance {
 export const AppearanceContext = createContext<Appearance>({
   scheme: 'light',
   textScale: 1,
+  scaledWidth: 360,
   isCramped: false,
 });
 

@@ -9,6 +9,7 @@ import {
 import { t } from '../i18n';
 import type { QueryContext } from '../services/command';
 import { describeError } from '../services/describeError';
+import type { ReadDependencies } from '../stores/ChangeStore';
 import { useActor, useAppStores } from './useAppStores';
 
 /** False under a screen that another covers. Its queries wait until it shows again. */
@@ -21,16 +22,13 @@ export interface QueryState<Value> {
   retry(): void;
 }
 
-interface Snapshot<Value> {
+interface Snapshot<Value> extends ReadDependencies {
   key: string;
-  /** The `ChangeStore` revision from before the read. */
-  revision: number;
-  tables: readonly string[];
   data?: Value;
   error?: unknown;
 }
 
-/** Runs `read` again when `key` changes, a table that it read changes, or the minute turns. */
+/** Runs `read` again when `readKey` or a table that it read changes, and each minute if it used `now`. */
 export function useLiveRead<Value>(
   readKey: unknown,
   read: (context: QueryContext) => Promise<Value>,
@@ -45,12 +43,31 @@ export function useLiveRead<Value>(
   const takeSnapshot = useEffectEvent(async (): Promise<Snapshot<Value>> => {
     const { revision } = changes;
     try {
-      const { value, tables } = await services.runner.runQuery(actor, read);
-      return { key, revision, tables, data: value };
+      let readsClock = false;
+      const { value, tables } = await services.runner.runQuery(
+        actor,
+        ({ repo, now }) =>
+          read({
+            repo,
+            actor,
+            get now() {
+              readsClock = true;
+              return now;
+            },
+          }),
+      );
+      return { key, revision, tables, readsClock, data: value };
     } catch (error) {
       // Not every query has room for an error of its own, so each also raises a notice.
       notices.show(t('errors.readFailed', { reason: describeError(error) }));
-      return { key, revision, tables: [], data: snapshot?.data, error };
+      return {
+        key,
+        revision,
+        tables: [],
+        readsClock: true,
+        data: snapshot?.data,
+        error,
+      };
     }
   });
 
@@ -60,9 +77,7 @@ export function useLiveRead<Value>(
     }
     let isCurrent = true;
     const stopWaiting = when(
-      () =>
-        snapshot?.key !== key ||
-        changes.hasChangedSince(snapshot.revision, snapshot.tables),
+      () => snapshot?.key !== key || changes.isOutdated(snapshot),
       async () => {
         const nextSnapshot = await takeSnapshot();
         if (isCurrent) {

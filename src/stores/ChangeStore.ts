@@ -6,6 +6,13 @@ import type {
 } from '../services/CommandRunner';
 import { describeError } from '../services/describeError';
 
+export interface ReadDependencies {
+  /** The store's revision from before the read. */
+  revision: number;
+  tables: readonly string[];
+  readsClock: boolean;
+}
+
 /** Remembers what changed, so that live queries know when to read again. */
 export class ChangeStore implements RunnerListener {
   /** Increases with every change. */
@@ -20,9 +27,9 @@ export class ChangeStore implements RunnerListener {
     makeAutoObservable(this);
   }
 
-  hasChangedSince(revision: number, tables: readonly string[]): boolean {
+  isOutdated({ revision, tables, readsClock }: ReadDependencies): boolean {
     return (
-      this.clockRevision > revision ||
+      (readsClock && this.clockRevision > revision) ||
       tables.some((table) => (this.tableRevisions.get(table) ?? 0) > revision)
     );
   }

@@ -56,7 +56,11 @@ export class CommandDispatcher {
         input,
         answers,
       );
-      if (result.status === 'saved' && command.access === 'manager') {
+      if (
+        result.status === 'saved' &&
+        command.access === 'manager' &&
+        this.session.staff
+      ) {
         // The manager may have edited or deleted their own staff record.
         await this.session.loadActiveStaff();
       }

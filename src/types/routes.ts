@@ -1,6 +1,7 @@
 import type { CareKind, RoundKey } from './care';
 import type { Entity, Instant, LocalDate, Period } from './common';
 import type { HealthStatus } from './elephants';
+import type { ItemCategory } from './inventory';
 
 export const PROFILE_TABS = [
   'overview',
@@ -51,7 +52,7 @@ export type RouteParams = {
 
   Inventory: { isLow?: boolean };
   Item: Entity;
-  ItemForm: FormParams;
+  ItemForm: FormParams & { category?: ItemCategory };
   StockAdjustment: { itemId: string };
   StockOutlook: undefined;
   StockCount: undefined;
@@ -86,7 +87,9 @@ export type RouteParams = {
   Import: { list?: ImportListName };
 };
 
-/** A route name with its parameters, in the form that `navigate` takes. */
+/** The arguments of `navigate`. */
 export type Destination = {
-  [Name in keyof RouteParams]: { name: Name; params: RouteParams[Name] };
+  [Name in keyof RouteParams]: RouteParams[Name] extends undefined
+    ? [Name]
+    : [Name, RouteParams[Name]];
 }[keyof RouteParams];

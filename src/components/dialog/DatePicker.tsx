@@ -79,7 +79,6 @@ function DatePicker({ selected, onSelect }: Props): ReactElement {
           label={t('dates.month')}
           options={MONTH_OPTIONS}
           columnCount={3}
-          crampedColumnCount={3}
           onChange={showMonth}
         />
       </DialogBody>

@@ -3,6 +3,7 @@ import { useAppStores } from '../../hooks/useAppStores';
 import { usePinGate } from '../../hooks/usePinGate';
 import { t } from '../../i18n';
 import { MIN_PIN_LENGTH } from '../../rules/reserve';
+import { describeError } from '../../services/describeError';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { PinInput } from '../PinInput';
@@ -25,6 +26,13 @@ export function PinPrompt({
 
   async function submitPin(): Promise<void> {
     setPin('');
+    // An error dialog would wait behind this one.
+    await checkPin().catch((error: unknown) =>
+      setWrongMessage(describeError(error)),
+    );
+  }
+
+  async function checkPin(): Promise<void> {
     const check = await pinGate.checkPin(pin);
     recordCheck(check);
     setWrongMessage(
@@ -49,6 +57,7 @@ export function PinPrompt({
         autoFocus
         isDisabled={lockoutMessage !== null}
         onChange={setPin}
+        onSubmit={() => canSubmit && submitPin()}
       />
       {message !== null && (
         <Banner tone="red" icon="lock-alert-outline" message={message} />

@@ -21,6 +21,7 @@ interface Props {
   /** A single choice ends at the first tap. */
   isMultiple?: boolean;
   onDone(ids: string[]): void;
+  onCreate?: () => void;
 }
 
 export function RecordPicker({
@@ -28,6 +29,7 @@ export function RecordPicker({
   initialIds,
   isMultiple,
   onDone,
+  onCreate,
 }: Props): ReactElement {
   const { runner } = useAppStores().services;
   const actor = useActor();
@@ -52,7 +54,15 @@ export function RecordPicker({
               label={t('search.title')}
               value={search}
               onChange={setSearch}
-            />
+            >
+              {onCreate && (
+                <Button
+                  icon="plus"
+                  label={t('common.new')}
+                  onPress={onCreate}
+                />
+              )}
+            </SearchBar>
           }
           empty={
             <EmptyPrompt

@@ -60,7 +60,6 @@ function TimePicker({ initialTime, onSelect }: Props): ReactElement {
           label={t('dates.hour')}
           options={listKeys(24, 1)}
           columnCount={4}
-          crampedColumnCount={4}
           value={hour}
           onChange={selectHour}
         />
@@ -69,7 +68,6 @@ function TimePicker({ initialTime, onSelect }: Props): ReactElement {
           label={t('dates.minute')}
           options={listKeys(60 / MINUTE_STEP, MINUTE_STEP, `${hour}:`)}
           columnCount={3}
-          crampedColumnCount={3}
           value={minute}
           onChange={(value) => onSelect(`${hour}:${value}`)}
         />

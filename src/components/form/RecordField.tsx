@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useAppStores } from '../../hooks/useAppStores';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useActor, useAppStores } from '../../hooks/useAppStores';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { OptionSource } from '../../services/optionSources';
+import type { Destination } from '../../types/routes';
 import { RecordPicker } from '../dialog/RecordPicker';
 import { QueryError } from '../QueryError';
 import { FieldFrame } from './FieldFrame';
@@ -14,6 +16,8 @@ const MAX_NAMES_SHOWN = 3;
 
 interface SourceProps {
   source: OptionSource;
+  /** Lets a manager add a missing record without leaving the form. */
+  creationForm?: Destination;
 }
 
 interface SelectionProps extends SourceProps, FieldLabelProps {
@@ -25,12 +29,15 @@ interface SelectionProps extends SourceProps, FieldLabelProps {
 
 function RecordSelection({
   source,
+  creationForm,
   ids,
   isMultiple,
   onChange,
   ...frame
 }: SelectionProps): ReactElement {
   const { dialogs } = useAppStores();
+  const navigation = useAppNavigation();
+  const canCreate = useActor().role === 'manager' && creationForm !== undefined;
   const records = useLiveQuery(source.listByIds, ids.slice(0, MAX_NAMES_SHOWN));
   const names = (records.data ?? []).map(({ name }) => name).join(', ');
   const text =
@@ -39,7 +46,7 @@ function RecordSelection({
       : names;
 
   async function pickRecords(): Promise<void> {
-    const pickedIds = await dialogs.showContent<string[]>(
+    const result = await dialogs.showContent<string[] | 'create'>(
       frame.label,
       (close) => (
         <RecordPicker
@@ -47,11 +54,14 @@ function RecordSelection({
           initialIds={ids}
           isMultiple={isMultiple}
           onDone={close}
+          onCreate={canCreate ? () => close('create') : undefined}
         />
       ),
     );
-    if (pickedIds) {
-      onChange(pickedIds);
+    if (Array.isArray(result)) {
+      onChange(result);
+    } else if (result && creationForm) {
+      navigation.navigate(...creationForm);
     }
   }
 
@@ -71,6 +81,7 @@ function RecordSelection({
 
 export function RecordField<Values extends FieldValues>({
   source,
+  creationForm,
   ...props
 }: FieldProps<Values, string | null> & SourceProps): ReactElement {
   const { value, setValue, frame } = useField<Values, string | null>(props);
@@ -78,6 +89,7 @@ export function RecordField<Values extends FieldValues>({
     <RecordSelection
       {...frame}
       source={source}
+      creationForm={creationForm}
       ids={value ? [value] : []}
       onChange={([id]) => setValue(id ?? null)}
     />

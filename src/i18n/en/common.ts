@@ -52,4 +52,5 @@ export const common = {
   location: 'Location',
   note: 'Note',
   continue: 'Continue',
+  new: 'New',
 } as const;

@@ -26,7 +26,7 @@ export const inventory = {
   save: 'Save item',
   unit: 'Unit',
   unitLockedHint: 'locked, because records use it',
-  unitHint: 'e.g. kg, l, ml, bales',
+  unitHint: 'e.g. kg, L, ml, bales',
   search: 'Search items',
   add: 'Add item',
   category: 'Category',

@@ -21,7 +21,7 @@ const ALERT_TARGETS: Record<
 > = {
   incident: {
     icon: 'alert-outline',
-    getDestination: (id) => ({ name: 'Incident', params: { id } }),
+    getDestination: (id) => ['Incident', { id }],
   },
   fence: { icon: 'fence', getDestination: toFence },
   low_voltage: { icon: 'flash-alert-outline', getDestination: toFence },
@@ -33,45 +33,36 @@ const ALERT_TARGETS: Record<
   expiry: { icon: 'timer-sand', getDestination: toItem },
   overdue_feeding: {
     icon: 'barley',
-    getDestination: (id) => ({
-      name: 'Occurrence',
-      params: { id, kind: 'feeding' },
-    }),
+    getDestination: (id) => ['Occurrence', { id, kind: 'feeding' }],
   },
   overdue_dose: {
     icon: 'pill',
-    getDestination: (id) => ({
-      name: 'Occurrence',
-      params: { id, kind: 'dose' },
-    }),
+    getDestination: (id) => ['Occurrence', { id, kind: 'dose' }],
   },
   overdue_task: {
     icon: 'clipboard-alert-outline',
-    getDestination: (id) => ({ name: 'Task', params: { id } }),
+    getDestination: (id) => ['Task', { id }],
   },
   critical_health: { icon: 'heart-pulse', getDestination: toHealthTab },
   weight_loss: { icon: 'scale', getDestination: toHealthTab },
   low_intake: {
     icon: 'baby-bottle-outline',
-    getDestination: (id) => ({
-      name: 'ElephantProfile',
-      params: { id, tab: 'feeding' },
-    }),
+    getDestination: (id) => ['ElephantProfile', { id, tab: 'feeding' }],
   },
 };
 
 const URGENT_PRIORITY = 3;
 
 function toFence(id: string): Destination {
-  return { name: 'Fence', params: { id } };
+  return ['Fence', { id }];
 }
 
 function toItem(id: string): Destination {
-  return { name: 'Item', params: { id } };
+  return ['Item', { id }];
 }
 
 function toHealthTab(id: string): Destination {
-  return { name: 'ElephantProfile', params: { id, tab: 'health' } };
+  return ['ElephantProfile', { id, tab: 'health' }];
 }
 
 /** An overdue feeding or dose is dated by when it was due, which its id holds. */
@@ -107,7 +98,7 @@ export function AlertListRow({
       navigation.navigate('AlertGroup', { groupId });
       return;
     }
-    navigation.navigate(getDestination(alert.refId));
+    navigation.navigate(...getDestination(alert.refId));
     // A locked manager can look without being asked for the PIN.
     if (isUnread && !isPinRequired(actor, markAlertsRead.access)) {
       await commands.run(markAlertsRead, { id });

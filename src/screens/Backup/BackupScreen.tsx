@@ -10,6 +10,7 @@ import { JobProgress } from '../../components/JobProgress';
 import { Page } from '../../components/page/Page';
 import { Text } from '../../components/Text';
 import { useSchemaForm } from '../../hooks/useAppForm';
+import { closeScreen } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useJob } from '../../hooks/useJob';
@@ -71,7 +72,7 @@ export function BackupScreen({
         await services.runner.runCommand(actor, recordBackup, backup),
       );
       notices.show(t('backup.finished', { name: backup.name }));
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 

@@ -25,19 +25,20 @@ export function RestorePreview({
 }: {
   summary: BackupSummary;
 }): ReactElement {
-  const { services, dialogs, lifecycle, notices } = useAppStores();
+  const { services, commands, dialogs, lifecycle, notices } = useAppStores();
   const now = useNow();
   const { reserveName, createdAt } = summary;
 
   async function restoreBackup(): Promise<void> {
     const isConfirmed =
       lifecycle.phase !== 'ready' ||
-      (await dialogs.askConfirmation({
-        title: t('restore.confirmTitle'),
-        message: t('restore.confirmMessage'),
-        confirmLabel: t('restore.confirm'),
-        isDestructive: true,
-      }));
+      ((await commands.authorize('manager')) &&
+        (await dialogs.askConfirmation({
+          title: t('restore.confirmTitle'),
+          message: t('restore.confirmMessage'),
+          confirmLabel: t('restore.confirm'),
+          isDestructive: true,
+        })));
     if (isConfirmed) {
       await services.storage.commitRestore();
       await lifecycle.start();

@@ -71,6 +71,7 @@ function CourseForm({
         label={t('medical.medicine')}
         isRequired
         source={MEDICINE_OPTIONS}
+        creationForm={['ItemForm', { category: 'medical' }]}
       />
       <Columns>
         <ItemQuantityField

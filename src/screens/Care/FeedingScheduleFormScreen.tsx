@@ -69,6 +69,7 @@ function FeedingScheduleForm({
         label={t('care.foodItem')}
         isRequired
         source={FOOD_OPTIONS}
+        creationForm={['ItemForm', { category: 'food' }]}
       />
       <ItemQuantityField
         control={control}

@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/page/Page';
 import { RecordLoader } from '../../components/page/RecordLoader';
 import { ScrollBody } from '../../components/page/ScrollBody';
+import { closeScreen } from '../../hooks/useAppNavigation';
 import {
   type ScreenProps,
   useAppNavigation,
@@ -63,7 +64,7 @@ function OccurrencePage({
     input: NoInfer<Input>,
   ): Promise<void> {
     if (await runLogCommand(command, input)) {
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 

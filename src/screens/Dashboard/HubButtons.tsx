@@ -8,16 +8,17 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { t } from '../../i18n';
 import { type HubEntry, HUBS } from '../../modules/hubs';
 import { RADIUS } from '../../theme/metrics';
+import type { Destination } from '../../types/routes';
 
 const BUTTONS: Omit<HubEntry, 'hint'>[] = [
   ...(['care', 'patrol', 'team'] as const).map((hub) => ({
     ...HUBS[hub],
-    destination: { name: 'Hub' as const, params: { hub } },
+    destination: ['Hub', { hub }] satisfies Destination,
   })),
   {
     icon: 'chart-box-outline',
     title: t('reports.title'),
-    destination: { name: 'Reports', params: undefined },
+    destination: ['Reports'],
   },
 ];
 
@@ -30,7 +31,7 @@ export function HubButtons(): ReactElement {
       {BUTTONS.map(({ icon, title, destination }) => (
         <Touchable
           key={title}
-          onPress={() => navigation.navigate(destination)}
+          onPress={() => navigation.navigate(...destination)}
           style={[styles.button, isCramped && styles.half]}
         >
           <Icon name={icon} size={28} />

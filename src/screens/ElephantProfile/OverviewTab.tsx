@@ -12,7 +12,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useActor, useNow } from '../../hooks/useAppStores';
 import { t } from '../../i18n';
 import { formatDate, formatDateTime } from '../../i18n/format';
+import { toCandidate } from '../../rules/identification';
 import { isRoleAllowed } from '../../rules/permissions';
+import { formatSeekCode } from '../../rules/seek';
 import { deleteElephant } from '../../services/elephants/commands';
 import {
   deleteSighting,
@@ -55,7 +57,12 @@ export function OverviewTab({
           value={deceasedOn && formatDate(deceasedOn)}
         />
         <Fact label={t('elephants.marks')} value={elephant.marks} />
-        <Fact label={t('identify.code')} value={elephant.seekCode} />
+        <Fact
+          label={t('identify.code')}
+          value={
+            elephant.seekCode && formatSeekCode(toCandidate(elephant).marks)
+          }
+        />
         <Fact label={t('common.notes')} value={elephant.notes} />
       </Card>
       <RecordActions

@@ -9,6 +9,7 @@ import { ScrollBody } from '../../components/page/ScrollBody';
 import { QueryError } from '../../components/QueryError';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
+import { closeScreen } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -38,7 +39,7 @@ export function FenceRoundScreen({
       setIndex(index + 1);
     } else {
       notices.show(t('fences.roundFinished', { count: ids.length }));
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 

@@ -17,7 +17,7 @@ export function HubScreen({
           <Tile
             key={entry.title}
             {...entry}
-            onPress={() => navigation.navigate(destination)}
+            onPress={() => navigation.navigate(...destination)}
           />
         ))}
       </ScrollBody>

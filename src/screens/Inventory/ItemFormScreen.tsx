@@ -16,10 +16,20 @@ import {
   type EditableItem,
   findEditableItem,
 } from '../../services/inventory/queries';
+import type { ItemCategory } from '../../types/inventory';
 import { ITEM_CATEGORIES } from '../../types/inventory';
 
-function ItemForm({ item }: { item: EditableItem | null }): ReactElement {
-  const form = useCommandForm(saveItem, toItemValues(item));
+function ItemForm({
+  item,
+  category,
+}: {
+  item: EditableItem | null;
+  category?: ItemCategory;
+}): ReactElement {
+  const form = useCommandForm(saveItem, {
+    ...toItemValues(item),
+    ...(category && { category }),
+  });
   const { control } = form;
   const unit = useWatch({ control, name: 'unit' });
   return (
@@ -82,7 +92,7 @@ export function ItemFormScreen({
 }: ScreenProps<'ItemForm'>): ReactElement {
   return (
     <OptionalRecordLoader query={findEditableItem} id={route.params.id}>
-      {(item) => <ItemForm item={item} />}
+      {(item) => <ItemForm item={item} category={route.params.category} />}
     </OptionalRecordLoader>
   );
 }

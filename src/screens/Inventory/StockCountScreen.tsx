@@ -7,6 +7,7 @@ import { PagedList } from '../../components/PagedList';
 import { SearchBar } from '../../components/SearchBar';
 import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useAppForm';
+import { closeScreen } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -25,7 +26,7 @@ export function StockCountScreen({
   const items = usePagedQuery(listItems, { search });
   const form = useCommandForm(saveStockCount, { counts: {} }, (_, count) => {
     notices.show(t('inventory.countSaved', { count }));
-    navigation.goBack();
+    closeScreen(navigation);
   });
   const invalidCount = Object.keys(
     useFormState({ control: form.control }).errors.counts ?? {},

@@ -33,6 +33,7 @@ export function MedicineFields({
             label={t('medical.medicine')}
             isRequired
             source={MEDICINE_OPTIONS}
+            creationForm={['ItemForm', { category: 'medical' }]}
           />
           <ItemQuantityField
             control={control}

@@ -71,6 +71,7 @@ function ShiftForm({
         label={t('enums.role.ranger')}
         isRequired
         source={STAFF_OPTIONS}
+        creationForm={['StaffForm', {}]}
       />
       <DateTimeField
         control={control}

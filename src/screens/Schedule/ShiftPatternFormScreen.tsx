@@ -11,6 +11,7 @@ import { type FieldProps, useField } from '../../components/form/useField';
 import { WeekdaysField } from '../../components/form/WeekdaysField';
 import { Columns } from '../../components/layout';
 import { useCommandForm } from '../../hooks/useAppForm';
+import { closeScreen } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { t } from '../../i18n';
@@ -55,7 +56,7 @@ export function ShiftPatternFormScreen({
     },
     (_, count) => {
       notices.show(t('schedule.added', { count }));
-      navigation.goBack();
+      closeScreen(navigation);
     },
   );
   const { control } = form;

@@ -53,8 +53,8 @@ const HIT_ROUTES = {
 
 function getHitDestination({ kind, targetId: id }: SearchHit): Destination {
   return kind === 'course'
-    ? { name: 'ElephantProfile', params: { id, tab: 'health' } }
-    : { name: HIT_ROUTES[kind], params: { id } };
+    ? ['ElephantProfile', { id, tab: 'health' }]
+    : [HIT_ROUTES[kind], { id }];
 }
 
 function getHitTitle({ kind, title }: SearchHit): string {
@@ -95,7 +95,7 @@ export function RecordSearchScreen({
           icon={HIT_ICONS[hit.kind]}
           title={getHitTitle(hit)}
           note={hit.detail}
-          onPress={() => navigation.navigate(getHitDestination(hit))}
+          onPress={() => navigation.navigate(...getHitDestination(hit))}
         />
       </Stack>
     );

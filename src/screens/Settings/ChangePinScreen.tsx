@@ -3,6 +3,7 @@ import { FormPage } from '../../components/form/FormPage';
 import { NewPinFields } from '../../components/form/NewPinFields';
 import { Text } from '../../components/Text';
 import { useCommandForm } from '../../hooks/useAppForm';
+import { closeScreen } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { t } from '../../i18n';
@@ -14,7 +15,7 @@ export function ChangePinScreen({
   const { notices } = useAppStores();
   const form = useCommandForm(changePin, { pin: '', repeatedPin: '' }, () => {
     notices.show(t('pin.changed'));
-    navigation.goBack();
+    closeScreen(navigation);
   });
   return (
     <FormPage

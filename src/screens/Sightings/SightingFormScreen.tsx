@@ -7,6 +7,7 @@ import { TextField } from '../../components/form/TextField';
 import { RecordLoader } from '../../components/page/RecordLoader';
 import { RecordActions } from '../../components/RecordActions';
 import { useCommandForm } from '../../hooks/useAppForm';
+import { closeScreen } from '../../hooks/useAppNavigation';
 import {
   type ScreenProps,
   useAppNavigation,
@@ -44,7 +45,7 @@ function SightingForm({ sighting, elephantIds, herd }: Props): ReactElement {
     { id, elephantIds, at, location, note },
     (values) => {
       notices.show(t('sightings.saved', { count: values.elephantIds.length }));
-      navigation.goBack();
+      closeScreen(navigation);
     },
   );
   const { control } = form;

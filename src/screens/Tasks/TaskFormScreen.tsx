@@ -85,6 +85,7 @@ function TaskForm({
         label={t('tasks.assignee')}
         isRequired
         source={STAFF_OPTIONS}
+        creationForm={['StaffForm', {}]}
       />
       <DateTimeField control={control} name="dueAt" label={t('tasks.due')} />
       <ChoiceField

@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/page/Page';
 import { PagedList } from '../../components/PagedList';
 import { SearchBar } from '../../components/SearchBar';
+import { closeScreen } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useActor, useAppStores } from '../../hooks/useAppStores';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -17,7 +18,7 @@ import { StaffListRow } from '../Staff/StaffListRow';
 export function WhosOnScreen({
   navigation,
 }: ScreenProps<'WhosOn'>): ReactElement {
-  const { session, dialogs } = useAppStores();
+  const { session, dialogs, notices } = useAppStores();
   const actor = useActor();
   const [search, setSearch] = useState('');
   const staffList = usePagedQuery(listStaff, { isActive: true, search });
@@ -31,10 +32,11 @@ export function WhosOnScreen({
 
   async function switchUser(staff: Staff | null): Promise<void> {
     if (staff?.role === 'ranger' || (await dialogs.askForPin())) {
+      notices.dismiss();
       await session.switchUser(staff);
       // Another user gets a new navigation stack.
       if (session.actor.id === actor.id) {
-        navigation.goBack();
+        closeScreen(navigation);
       }
     }
   }
