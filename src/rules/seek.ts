@@ -76,7 +76,7 @@ export function parseSeekCode(text: string): SeekParseResult {
       .replace(/\s/g, '')
       .toUpperCase()
       .replace(/\?/g, '_')
-      .replace(/[\u2010-\u2015]/g, '-'),
+      .replace(/[\u2010-\u2015\u2212]/g, '-'),
   );
   const marks: SeekMarks = {};
   if (code === '') {
@@ -91,7 +91,8 @@ export function parseSeekCode(text: string): SeekParseResult {
       };
     }
     index += prefix.length;
-    const length = attribute === 'decade' && code[index + 1] !== 'T' ? 2 : 1;
+    const length =
+      attribute === 'decade' && /[\d_]/.test(code.charAt(index + 1)) ? 2 : 1;
     const token = code.slice(index, index + length);
     const allowedValues: readonly string[] = SEEK_VALUES[attribute];
     const value = allowedValues.find(
