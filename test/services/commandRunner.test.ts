@@ -45,3 +45,12 @@ test('a failed alert pass does not fail the save, and the next pass raises the a
     { kind: 'incident' },
   ]);
 });
+
+test('an alert pass reports a conflict on anything but the dedupe key', async () => {
+  reserve.selectRows('CREATE UNIQUE INDEX one_alert_per_kind ON alert (kind)');
+  await addIncident(reserve, { severity: 'high' });
+
+  await addIncident(reserve, { severity: 'high' });
+
+  expect(reserve.alertPassOutcomes.at(-1).error.message).toContain('UNIQUE');
+});
