@@ -136,13 +136,17 @@ describe.each([
     expect(await listAssignees(false)).toEqual(['Kilo 1']);
   });
 
-  test('removes future shifts', async () => {
-    const { id } = await addShift(reserve, { staffId: staff.id });
+  test.each(['06:00', '08:00'])(
+    'at %s removes a shift that starts at 08:00',
+    async (time) => {
+      const { id } = await addShift(reserve, { staffId: staff.id });
+      await reserve.openAt(START_DATE, time);
 
-    await removeStaff();
+      await removeStaff();
 
-    expect(await reserve.runQuery(findShift, id)).toBeNull();
-  });
+      expect(await reserve.runQuery(findShift, id)).toBeNull();
+    },
+  );
 
   test.each([
     ['10:00', '10:00'],

@@ -41,15 +41,15 @@ async function reassignOpenTasks(
   await repo.tasks.reassignOpen(id, successorId);
 }
 
-/** Removes future shifts and ends a running one now, which keeps the hours worked. */
-async function endShifts(
+/** Removes future shifts and ends running ones now, which keeps the hours worked. */
+export async function endShifts(
   { repo, now }: CommandContext,
-  staffId: string,
+  staffIds: readonly string[],
 ): Promise<void> {
-  await repo.shifts.removeFuture(staffId, now);
+  await repo.shifts.removeFutureByStaffIds(staffIds, now);
   const runningShifts = await repo.shifts.listOverlapping(
     { start: now, end: now },
-    [staffId],
+    staffIds,
   );
   await repo.shifts.updateByIds(listIds(runningShifts), { end: now });
 }
@@ -67,7 +67,7 @@ export const saveStaff = defineCommand({
     }
     if (existing.active && !fields.active) {
       await reassignOpenTasks(context, existing);
-      await endShifts(context, existing.id);
+      await endShifts(context, [existing.id]);
     }
     await repo.staff.update(fields.id, fields);
   },
@@ -84,7 +84,7 @@ export const deleteStaff = defineCommand({
       title: t('common.deleteNamed', { name: staff.name }),
       message: t('staff.deleteMessage'),
     });
-    await endShifts(context, id);
+    await endShifts(context, [id]);
     // Only its author is offered a draft, so nobody could discard these later.
     for (const draft of await repo.drafts.listByAuthor(id)) {
       await repo.drafts.remove(draft.id);
