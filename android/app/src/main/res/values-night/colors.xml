@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#1B1611</color>
+</resources>
