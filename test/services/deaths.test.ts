@@ -12,6 +12,7 @@ import {
 } from '../support/records';
 import {
   expectFieldErrors,
+  expectForbidden,
   getRefusal,
   TestReserve,
 } from '../support/TestReserve';
@@ -74,6 +75,18 @@ describe('a carcass record', () => {
     await editRecord(reserve, incident, { elephantId: elephant.id });
 
     expect((await getIncident()).carcass.elephantId).toBe(elephant.id);
+  });
+
+  test('is corrected by a manager only', async () => {
+    const actor = await addRanger(reserve);
+    const carcass = await recordCarcass({}, { actor });
+
+    await editRecord(reserve, carcass, { cause: 'Drought' });
+
+    await expectForbidden(
+      editRecord(reserve, carcass, { cause: 'Snare' }, { actor }),
+    );
+    expect((await getIncident()).carcass.cause).toBe('Drought');
   });
 
   test('needs a death incident', async () => {

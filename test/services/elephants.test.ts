@@ -2,8 +2,10 @@ import { formatAge } from '../../src/rules/elephants';
 import {
   findElephant,
   listElephants,
+  listHerdMemberIds,
   listHerds,
 } from '../../src/services/elephants/queries';
+import { createElephantOptions } from '../../src/services/optionSources';
 import { START_DATE } from '../support/createTestDevice';
 import { listColumn } from '../support/queries';
 import { addElephant, addMedicalRecord, editRecord } from '../support/records';
@@ -26,6 +28,12 @@ test('an elephant is saved with its text trimmed and its code in canonical form'
     name: 'Tembeli',
     idTag: 'e – 01',
     seekCode: 'C90T11E7080-3040X00S000',
+  });
+});
+
+test('a bad SEEK code is refused at its field', async () => {
+  await expectFieldErrors(addElephant(reserve, { seekCode: 'B80T21' }), {
+    seekCode: 'Position 5 (Right tusk) should be 0, 1 or _',
   });
 });
 
@@ -123,6 +131,16 @@ describe('the list', () => {
     expect(await listColumn(reserve, 'name', listElephants, filter)).toEqual(
       expectedNames,
     );
+  });
+
+  test('in a picker marks an elephant that is not active', async () => {
+    expect(
+      await reserve.listRows(createElephantOptions().listOptions, 'acacia'),
+    ).toMatchObject([{ detail: expect.stringContaining('River · Deceased') }]);
+  });
+
+  test('for a herd sighting holds the active members', async () => {
+    expect(await reserve.runQuery(listHerdMemberIds, 'River')).toHaveLength(2);
   });
 
   test('of herds counts active members, whatever the case of the name', async () => {

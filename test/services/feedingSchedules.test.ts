@@ -10,6 +10,7 @@ import {
   listDueTimes,
   markDone,
   toOccurrenceKey,
+  undoEntry,
 } from '../support/care';
 import { START_DATE } from '../support/createTestDevice';
 import {
@@ -158,6 +159,16 @@ describe('editing a schedule', () => {
     await reserve.openAt(TUESDAY, '06:00');
 
     expect(listDueTimes(reserve)).toEqual(['01-04 07:00', '01-05 09:00']);
+  });
+
+  test('to move a time that was fed early takes effect today after an undo', async () => {
+    const { schedule } = await addFedElephant(reserve);
+    await markDone(reserve, toOccurrenceKey(schedule));
+    await editRecord(reserve, schedule, { times: ['09:00'] });
+
+    await undoEntry(reserve, toOccurrenceKey(schedule));
+
+    expect(listDueTimes(reserve)).toEqual(['01-04 09:00']);
   });
 
   test('to add a later time starts it today', async () => {

@@ -2,6 +2,7 @@ import { ForbiddenError } from '../../src/rules/permissions';
 import { sumShiftHours } from '../../src/rules/shifts';
 import {
   copyPreviousWeek,
+  deleteShift,
   repeatShift,
 } from '../../src/services/shifts/commands';
 import {
@@ -86,6 +87,12 @@ describe('beside a shift from 08:00 to 16:00', () => {
     await planShift('01-04 16:00', '01-05 02:00');
 
     expect((await listWeek(START_DATE))[0]).toHaveLength(3);
+  });
+
+  test('deleting the shift empties the week', async () => {
+    await reserve.saveConfirmed(deleteShift, shift);
+
+    expect(await listWeek(START_DATE)).toEqual([[], []]);
   });
 
   test('the shift can be moved over its own time', async () => {

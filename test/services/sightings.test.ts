@@ -20,6 +20,7 @@ import {
   addMedicalRecord,
   addRanger,
   addSighting,
+  editRecord,
 } from '../support/records';
 import { expectFieldErrors, TestReserve } from '../support/TestReserve';
 
@@ -91,6 +92,18 @@ describe('last seen', () => {
     await markDone(reserve, toOccurrenceKey(schedule, '10:00'));
 
     expect(await getLastSeen()).toBe(reserve.clock.now);
+  });
+
+  test('follows a corrected sighting', async () => {
+    const at = toInstant('2026-12-31', '12:00');
+
+    await editRecord(
+      reserve,
+      await addSighting(reserve, { elephantIds: [elephant.id] }),
+      { at },
+    );
+
+    expect(await getLastSeen()).toBe(at);
   });
 
   test('ignores an earlier sighting that is entered later', async () => {

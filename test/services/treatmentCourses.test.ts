@@ -80,6 +80,20 @@ test('a course that starts with the next dose still has every dose', async () =>
   ]);
 });
 
+test('new times keep the dose that was carried over to the last day', async () => {
+  await reserve.openAt(START_DATE, '10:00');
+  const course = await startCourse({}, { passedTimes: 'next' });
+
+  await editRecord(reserve, course, { times: ['09:00', '21:00'] });
+
+  expect(await listAllDoses()).toEqual([
+    '01-04 21:00',
+    '01-05 09:00',
+    '01-05 21:00',
+    '01-06 09:00',
+  ]);
+});
+
 test('extending a course adds doses', async () => {
   await editRecord(reserve, await startCourse(), { dayCount: '4' });
 
