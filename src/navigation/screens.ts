@@ -24,6 +24,7 @@ import { HerdScreen } from '../screens/Herds/HerdScreen';
 import { HerdsScreen } from '../screens/Herds/HerdsScreen';
 import { HubScreen } from '../screens/Hub/HubScreen';
 import { IdentifyScreen } from '../screens/Identify/IdentifyScreen';
+import { ImportScreen } from '../screens/Import/ImportScreen';
 import { CarcassFormScreen } from '../screens/Incidents/CarcassFormScreen';
 import { IncidentFormScreen } from '../screens/Incidents/IncidentFormScreen';
 import { IncidentScreen } from '../screens/Incidents/IncidentScreen';
@@ -60,7 +61,7 @@ import { WhosOnScreen } from '../screens/WhosOn/WhosOnScreen';
 import type { RouteParams } from '../types/routes';
 
 export const SCREENS: {
-  [Name in keyof RouteParams]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof RouteParams]: ComponentType<ScreenProps<Name>>;
 } = {
   FirstRun: FirstRunScreen,
   PinSetup: PinSetupScreen,
@@ -126,4 +127,5 @@ export const SCREENS: {
   ChangePin: ChangePinScreen,
   Backup: BackupScreen,
   Restore: RestoreScreen,
+  Import: ImportScreen,
 };

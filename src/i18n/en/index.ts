@@ -18,6 +18,7 @@ import { handover } from './handover';
 import { help } from './help';
 import { hubs } from './hubs';
 import { identify } from './identify';
+import { importing } from './importing';
 import { incidents } from './incidents';
 import { inventory } from './inventory';
 import { medical } from './medical';
@@ -58,6 +59,7 @@ export const en = {
   help,
   hubs,
   identify,
+  importing,
   incidents,
   inventory,
   medical,
