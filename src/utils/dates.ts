@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type {
   Instant,
   Interval,
@@ -45,13 +44,23 @@ export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
 
+function buildDate(date: LocalDate, time: LocalTime, dayOffset: number): Date {
+  return new Date(
+    getYear(date),
+    Number(date.slice(5, 7)) - 1,
+    Number(date.slice(8)) + dayOffset,
+    Number(time.slice(0, 2)),
+    Number(time.slice(3)),
+  );
+}
+
 /** A time that daylight saving skips resolves to the hour after it. */
 export function toInstant(date: LocalDate, time: LocalTime = '00:00'): Instant {
-  return dayjs(`${date}T${time}`).toISOString();
+  return buildDate(date, time, 0).toISOString();
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(dayjs(date).add(dayCount, 'day').toDate());
+  return toLocalDate(buildDate(date, '12:00', dayCount));
 }
 
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
@@ -88,7 +97,7 @@ export function toInterval({ from, to }: Period): Interval {
   return { start: toInstant(from), end: toInstant(addDays(to, 1)) };
 }
 
-/** Rejects dates such as 31 February, which dayjs would read as March. */
+/** Rejects dates such as 31 February, which `Date` would read as March. */
 export function isValidLocalDate(text: string): boolean {
   return /^\d{4}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text;
 }

@@ -1,13 +1,15 @@
 /** `toLowerCase` writes it at the end of a word, which a search prefix is not. */
 const GREEK_FINAL_SIGMA = /ς/g;
 
-/** Removes case, accents and repeated spaces, for searching and matching. */
+/** Removes case, accents, curly quotes and repeated spaces, for searching and matching. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replace(GREEK_FINAL_SIGMA, 'σ')
+    .replace(/[\u2018\u2019\u02bc]/g, "'")
+    .replace(/[\u201c\u201d]/g, '"')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -89,7 +89,9 @@ test('a save reports no unrelated table', async () => {
     samples.saveCommand(command, input),
   );
 
-  expect(new Set(reported)).toEqual(new Set(['task', 'metadata']));
+  expect(new Set(reported)).toEqual(
+    new Set(['task', 'taskSearch', 'metadata']),
+  );
 });
 
 test('a delete reports the tables that it cascades to or unlinks', async () => {

@@ -1,3 +1,4 @@
+import { toRoundId } from '../../rules/occurrences';
 import type { DueWindow } from '../../types/care';
 import type { DashboardCounts } from '../../types/dashboard';
 import { HEALTH_STATUSES } from '../../types/elephants';
@@ -18,14 +19,12 @@ function selectDueCounts(
   suffix: string,
   { start, overdueAt, end }: DueWindow,
 ): Sql {
-  const pending = new Sql(`FROM ${table} WHERE loggedAt IS NULL`);
-  return sql`
-    (SELECT count(*) ${pending} AND dueAt >= ${start} AND dueAt < ${end})
-      AS ${new Sql(`pending${suffix}Count`)},
-    (SELECT count(*) ${pending} AND dueAt >= ${start} AND dueAt <= ${overdueAt})
-      AS ${new Sql(`overdue${suffix}Count`)},
-    (SELECT min(dueAt) ${pending} AND dueAt > ${overdueAt} AND dueAt < ${end})
-      AS ${new Sql(`next${suffix}At`)}`;
+  return sql`(
+    SELECT count(*) AS ${new Sql(`pending${suffix}Count`)},
+      count(*) FILTER (WHERE dueAt <= ${overdueAt}) AS ${new Sql(`overdue${suffix}Count`)},
+      min(dueAt) FILTER (WHERE dueAt > ${overdueAt}) AS ${new Sql(`next${suffix}At`)}
+    FROM ${new Sql(`${table} INDEXED BY ${table}_pending`)}
+    WHERE loggedAt IS NULL AND id >= ${toRoundId(start)} AND id < ${toRoundId(end)})`;
 }
 
 export class DashboardRepo {
@@ -45,8 +44,7 @@ export class DashboardRepo {
         ${HEALTH_COUNTS},
         (SELECT count(*) FROM (${SELECT_HERD_NAMES})) AS herdCount,
         EXISTS (SELECT 1 FROM feedingSchedule WHERE active = 1) AS hasSchedules,
-        ${selectDueCounts('feedingLog', 'Feeding', window)},
-        ${selectDueCounts('dose', 'Dose', window)},
+        feedings.*, doses.*,
         (SELECT count(*) ${openIncidents}) AS openIncidentCount,
         (SELECT count(*) ${openIncidents} AND severity IN ('high', 'critical'))
           AS severeIncidentCount,
@@ -58,6 +56,8 @@ export class DashboardRepo {
         (SELECT name ${lowItems} LIMIT 1) AS firstLowStockName,
         (SELECT count(*) ${openTasks}) AS openTaskCount,
         (SELECT min(dueAt) ${openTasks}) AS nextTaskDueAt
-      FROM reserve JOIN metadata`);
+      FROM reserve JOIN metadata
+      JOIN ${selectDueCounts('feedingLog', 'Feeding', window)} AS feedings
+      JOIN ${selectDueCounts('dose', 'Dose', window)} AS doses`);
   }
 }

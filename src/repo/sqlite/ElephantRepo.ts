@@ -107,7 +107,11 @@ export class ElephantRepo extends Table<Elephant> {
         select: sql`
           SELECT ${SUMMARY_COLUMNS}, coalesce(lastContactAt, '') AS contactKey
           FROM elephant`,
-        where: [IS_ACTIVE],
+        where: [
+          IS_ACTIVE,
+          // A row value cannot seek in an index on an expression.
+          sql`contactKey >= ${request.cursor?.[0] ?? ''}`,
+        ],
         orderBy: ['contactKey', 'id'],
       },
       request,

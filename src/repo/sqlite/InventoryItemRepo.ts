@@ -7,7 +7,7 @@ import type {
 import { matchName, NAME_COLUMNS } from './nameColumns';
 import { type Sql, sql } from './sql';
 import type { SqlExecutor } from './SqlExecutor';
-import { selectUsedQty } from './StockMovementRepo';
+import { selectOutflow } from './StockMovementRepo';
 import { Table } from './Table';
 import type { TableDefinition } from './TableDefinition';
 
@@ -94,7 +94,7 @@ export class InventoryItemRepo extends Table<InventoryItem> {
         coalesce(courseDailyQty, 0) AS courseDailyQty,
         coalesce(courseRemainingQty, 0) AS courseRemainingQty,
         iif(weeklyQty IS NULL,
-          ${selectUsedQty(sql`at > ${usedSince} AND at <= ${now}`)}, 0) AS recentlyUsedQty,
+          ${selectOutflow('usedQty', sql`at > ${usedSince} AND at <= ${now}`)}, 0) AS recentlyUsedQty,
         (SELECT at FROM stockMovement WHERE itemId = item.id
           ORDER BY sequence LIMIT 1) AS firstMovementAt
       FROM inventoryItem AS item

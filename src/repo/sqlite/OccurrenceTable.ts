@@ -31,6 +31,11 @@ export const OCCURRENCE_COLUMNS: TableDefinition<Occurrence>['columns'] = {
   loggedAt: 'internal',
 };
 
+/** Null once an occurrence is logged. Spelled as in the round index, which then covers it. */
+export const PENDING_DUE_AT = sql`iif(loggedAt IS NULL, dueAt, NULL)`;
+
+export const DONE_COUNT = sql`count(*) - count(${PENDING_DUE_AT}) - sum(skipped)`;
+
 function matchRound({ dueDate, dueTime }: RoundKey): Sql {
   return sql`dueDate = ${dueDate} AND dueTime = ${dueTime}`;
 }
@@ -64,8 +69,12 @@ export class OccurrenceTable<Row extends Occurrence> extends Table<Row> {
   listRounds({ from, to }: Period): Promise<RoundSummary[]> {
     return this.db.selectAll(sql`
       SELECT dueDate || 'T' || dueTime AS id, dueDate, dueTime,
-        min(dueAt) AS dueAt, count(*) AS totalCount, count(doneAt) AS doneCount,
-        count(*) - count(doneAt) - sum(skipped) AS pendingCount
+        coalesce(min(${PENDING_DUE_AT}), (
+          SELECT dueAt FROM ${this.table} AS logged
+          WHERE logged.dueDate = ${this.table}.dueDate
+            AND logged.dueTime = ${this.table}.dueTime)) AS dueAt,
+        count(*) AS totalCount, ${DONE_COUNT} AS doneCount,
+        count(${PENDING_DUE_AT}) AS pendingCount
       FROM ${this.table} WHERE dueDate BETWEEN ${from} AND ${to}
       GROUP BY dueDate, dueTime ORDER BY dueDate, dueTime`);
   }

@@ -7,9 +7,10 @@ import type {
   TaskCounts,
   VitalCounts,
 } from '../../types/reports';
+import { DONE_COUNT, PENDING_DUE_AT } from './OccurrenceTable';
 import { sql } from './sql';
 import type { SqlExecutor } from './SqlExecutor';
-import { selectOutflow, selectUsedQty } from './StockMovementRepo';
+import { selectOutflow } from './StockMovementRepo';
 
 export class ReportRepo {
   constructor(private readonly db: SqlExecutor) {}
@@ -31,8 +32,8 @@ export class ReportRepo {
     overdueAt: Instant,
   ): Promise<DatedFeedingCounts[]> {
     return this.db.selectAll(sql`
-      SELECT dueDate AS date, count(doneAt) AS done, sum(skipped) AS skipped,
-        sum(doneAt IS NULL AND skipped = 0 AND dueAt <= ${overdueAt}) AS overdue
+      SELECT dueDate AS date, ${DONE_COUNT} AS done, sum(skipped) AS skipped,
+        count(*) FILTER (WHERE ${PENDING_DUE_AT} <= ${overdueAt}) AS overdue
       FROM feedingLog WHERE dueDate BETWEEN ${from} AND ${to} GROUP BY dueDate`);
   }
 
@@ -49,8 +50,8 @@ export class ReportRepo {
   async listConsumption({ start, end }: Interval): Promise<ItemConsumption[]> {
     const inInterval = sql`at >= ${start} AND at < ${end}`;
     const items = await this.db.selectAll<ItemConsumption>(sql`
-      SELECT id, name, unit, ${selectUsedQty(inInterval)} AS usedQty,
-        ${selectOutflow(sql`reason = 'loss' AND ${inInterval}`)} AS lostQty
+      SELECT id, name, unit, ${selectOutflow('usedQty', inInterval)} AS usedQty,
+        ${selectOutflow('lostQty', inInterval)} AS lostQty
       FROM inventoryItem AS item ORDER BY usedQty DESC, sortKey`);
     return items.filter((item) => item.usedQty > 0 || item.lostQty > 0);
   }

@@ -4,7 +4,7 @@ import type {
   StockMovement,
   StockMovementRow,
 } from '../../types/inventory';
-import { selectName, type Sql, sql } from './sql';
+import { selectName, Sql, sql } from './sql';
 import type { SqlExecutor } from './SqlExecutor';
 import { Table } from './Table';
 import type { TableDefinition } from './TableDefinition';
@@ -27,18 +27,14 @@ const DEFINITION: TableDefinition<StockMovement> = {
   csv: { fileName: 'stock_movements', periodInstant: 'at' },
 };
 
-/** The net outflow of the item aliased `item`, over matching movements. */
-export function selectOutflow(condition: Sql): Sql {
+/** What the item aliased `item` used or lost at the instants that match `timeCondition`. */
+export function selectOutflow(
+  column: 'usedQty' | 'lostQty',
+  timeCondition: Sql,
+): Sql {
   return sql`(
-    SELECT coalesce(-sum(delta), 0) FROM stockMovement
-    WHERE itemId = item.id AND ${condition})`;
-}
-
-/** Use is feedings, treatments and deductions entered by hand, net of undo. */
-export function selectUsedQty(timeCondition: Sql): Sql {
-  return selectOutflow(sql`
-    reason IN ('feeding', 'treatment', 'adjustment') AND ${timeCondition}
-    AND (reason <> 'adjustment' OR (origin IS NULL AND delta < 0))`);
+    SELECT coalesce(sum(${new Sql(column)}), 0) FROM stockOutflow
+    WHERE itemId = item.id AND ${timeCondition})`;
 }
 
 export class StockMovementRepo extends Table<StockMovement> {

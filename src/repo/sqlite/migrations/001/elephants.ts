@@ -23,9 +23,9 @@ export const ELEPHANT_SCHEMA = [
     marks TEXT NOT NULL,
     notes TEXT NOT NULL
   ) STRICT`,
-  'CREATE INDEX elephant_by_name ON elephant (sortKey, id, nameKey, idTagKey, lifeStatus, sex)',
+  'CREATE INDEX elephant_by_name ON elephant (sortKey, id, nameKey, idTagKey, lifeStatus, sex, healthStatus)',
   "CREATE INDEX elephant_by_health ON elephant (healthStatus, sortKey, id) WHERE lifeStatus = 'active'",
-  "CREATE INDEX elephant_by_herd ON elephant (herd, sortKey, id) WHERE lifeStatus = 'active'",
+  'CREATE INDEX elephant_by_herd ON elephant (herd, sortKey, id, lifeStatus, sex, healthStatus)',
   "CREATE INDEX elephant_by_contact ON elephant (coalesce(lastContactAt, ''), id) WHERE lifeStatus = 'active'",
   'CREATE INDEX elephant_by_cohort ON elephant (birthYear, sex, healthStatus, lifeStatus)',
   'CREATE INDEX elephant_by_birth ON elephant (birthDate) WHERE birthDate IS NOT NULL',

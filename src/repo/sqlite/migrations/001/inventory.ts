@@ -33,7 +33,26 @@ export const INVENTORY_SCHEMA = [
     byId TEXT NOT NULL REFERENCES staff
   ) STRICT`,
   'CREATE INDEX stockMovement_by_item ON stockMovement (itemId)',
-  'CREATE INDEX stockMovement_by_reason ON stockMovement (itemId, reason, at, delta, origin)',
   'CREATE INDEX stockMovement_by_ref ON stockMovement (refId) WHERE refId IS NOT NULL',
   'CREATE INDEX stockMovement_by_elephant ON stockMovement (elephantId) WHERE elephantId IS NOT NULL',
+
+  // Totals for reports and the outlook: one row for a whole round's movements.
+  `CREATE TABLE stockOutflow (
+    itemId TEXT NOT NULL REFERENCES inventoryItem,
+    at TEXT NOT NULL,
+    usedQty INTEGER NOT NULL,
+    lostQty INTEGER NOT NULL,
+    PRIMARY KEY (itemId, at)
+  ) STRICT, WITHOUT ROWID`,
+  // Use is feedings, treatments and deductions entered by hand, net of undo.
+  // A movement's quantity is never updated or deleted, so one trigger suffices.
+  `CREATE TRIGGER stockOutflow_insert AFTER INSERT ON stockMovement
+    WHEN new.reason IN ('feeding', 'treatment', 'loss')
+      OR (new.reason = 'adjustment' AND new.origin IS NULL AND new.delta < 0)
+    BEGIN
+      INSERT INTO stockOutflow VALUES (new.itemId, new.at,
+        iif(new.reason = 'loss', 0, -new.delta), iif(new.reason = 'loss', -new.delta, 0))
+      ON CONFLICT DO UPDATE
+        SET usedQty = usedQty + excluded.usedQty, lostQty = lostQty + excluded.lostQty;
+    END`,
 ];
