@@ -1,5 +1,7 @@
 import { toElephantValues } from '../../src/rules/elephants';
+import { buildImportRequest } from '../../src/rules/import/request';
 import * as elephants from '../../src/services/elephants/commands';
+import { importRows } from '../../src/services/import/commands';
 import * as medical from '../../src/services/medical/commands';
 import * as sightings from '../../src/services/sightings/commands';
 import { createId } from '../../src/utils/ids';
@@ -24,7 +26,7 @@ const saveMedicalRecord = defineSample(
     id: createId(),
     elephantId: ids.calfId,
     date: now,
-    type: 'treatment' as const,
+    type: 'checkup' as const,
     statusAfter: 'monitor' as const,
     weightKg: '900',
     bodyCondition: 3,
@@ -53,6 +55,18 @@ export const ELEPHANT_COMMAND_SAMPLES = {
     },
   ),
   deleteElephant: defineSampleOnRecord(elephants.deleteElephant, saveElephant),
+  importRows: defineSample(importRows, () => ({
+    request: buildImportRequest(
+      {
+        name: '',
+        rows: [
+          ['Tag', 'Name'],
+          [createId(), 'Tembeli'],
+        ],
+      },
+      'elephants',
+    ),
+  })),
   saveMedicalRecord,
   deleteMedicalRecord: defineSample(
     medical.deleteMedicalRecord,

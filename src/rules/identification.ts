@@ -1,7 +1,6 @@
 import type { IdentityRecord } from '../types/elephants';
 import { sumBy } from '../utils/collections';
 import {
-  parseSeekCode,
   SEEK_ATTRIBUTES,
   SEEK_VALUES,
   type SeekAttribute,
@@ -11,6 +10,22 @@ import {
 /** Assumed shares of wrong attributes. The ranking is not sensitive to them. */
 const OBSERVATION_ERROR_RATE = 0.12;
 const RECORD_ERROR_RATE = 0.04;
+
+/** The assumed share of sightings that name an ear's second tear or hole first. */
+const SWAPPED_ORDER_RATE = 0.1;
+
+const EAR_MARK_PAIRS: [main: SeekAttribute, second: SeekAttribute][] = [
+  ['rightTear', 'rightSecondTear'],
+  ['rightHole', 'rightSecondHole'],
+  ['leftTear', 'leftSecondTear'],
+  ['leftHole', 'leftSecondHole'],
+];
+const UNPAIRED_ATTRIBUTES = SEEK_ATTRIBUTES.filter(
+  (attribute) => !EAR_MARK_PAIRS.flat().includes(attribute),
+);
+
+/** P(part of the observation | an elephant's recorded marks). */
+type Likelihood = (recorded: SeekMarks) => number;
 
 export interface Candidate {
   id: string;
@@ -29,10 +44,29 @@ export type MarkComparison = Record<
 
 const SEEK_SEXES = { F: 'C', M: 'B', unknown: undefined };
 
+function isEarPosition(value: string | undefined): boolean {
+  return value !== undefined && value !== '0';
+}
+
 function getSeekDecade(birthYear: number | null): string | undefined {
   return birthYear === null
     ? undefined
     : SEEK_VALUES.decade[Math.max(0, Math.floor((birthYear - 1960) / 10))];
+}
+
+/** A stored code is canonical, so each of a reserve's thousands is read without validation. */
+function readStoredCode(code: string): SeekMarks {
+  const values = [code.slice(0, 1), code.slice(1, 3)].concat(
+    code.slice(3).match(/[\d_]/g) ?? [],
+  );
+  const marks: SeekMarks = {};
+  SEEK_ATTRIBUTES.forEach((attribute, index) => {
+    const value = values[index];
+    if (value && value[0] !== '_') {
+      marks[attribute] = value;
+    }
+  });
+  return marks;
 }
 
 /** The profile's sex and birth year take precedence over those in the code. */
@@ -42,7 +76,7 @@ export function toCandidate({
   birthYear,
   seekCode,
 }: IdentityRecord): Candidate {
-  const marks = parseSeekCode(seekCode).marks ?? {};
+  const marks = readStoredCode(seekCode);
   marks.sex = SEEK_SEXES[sex] ?? marks.sex;
   marks.decade = getSeekDecade(birthYear) ?? marks.decade;
   return { id, marks };
@@ -67,14 +101,17 @@ function estimateFrequencies(
 }
 
 /**
- * P(observed | recorded) for each recorded value, summed over the true value.
- * The key `undefined` is an unrecorded attribute, which scores as the average animal.
+ * P(observed | recorded) for one attribute, summed over the true value. An
+ * unrecorded attribute scores as the average animal.
  */
-function buildLikelihoods(
+function buildLikelihood(
   candidates: readonly Candidate[],
   attribute: SeekAttribute,
-  observed: string,
-): Map<string | undefined, number> {
+  observed: string | undefined,
+): Likelihood {
+  if (observed === undefined) {
+    return () => 1;
+  }
   const frequencies = estimateFrequencies(candidates, attribute);
   const getReportProbability = (
     reported: string | undefined,
@@ -88,7 +125,7 @@ function buildLikelihoods(
       ? 1 - errorRate
       : errorRate / (frequencies.length - 1);
   };
-  return new Map(
+  const likelihoods = new Map<string | undefined, number>(
     [...SEEK_VALUES[attribute], undefined].map((recorded) => {
       const weights = frequencies.map(([actual, frequency]) => ({
         actual,
@@ -104,6 +141,27 @@ function buildLikelihoods(
       return [recorded, joint / sumBy(weights, ({ weight }) => weight)];
     }),
   );
+  return (recorded) => likelihoods.get(recorded[attribute]) ?? 0;
+}
+
+function buildPairLikelihood(
+  candidates: readonly Candidate[],
+  [main, second]: [SeekAttribute, SeekAttribute],
+  observation: SeekMarks,
+): Likelihood {
+  const buildOrder = (mainValue?: string, secondValue?: string): Likelihood => {
+    const getMain = buildLikelihood(candidates, main, mainValue);
+    const getSecond = buildLikelihood(candidates, second, secondValue);
+    return (recorded) => getMain(recorded) * getSecond(recorded);
+  };
+  const getInOrder = buildOrder(observation[main], observation[second]);
+  if (!isEarPosition(observation[main])) {
+    return getInOrder;
+  }
+  const getSwapped = buildOrder(observation[second], observation[main]);
+  return (recorded) =>
+    (1 - SWAPPED_ORDER_RATE) * getInOrder(recorded) +
+    SWAPPED_ORDER_RATE * getSwapped(recorded);
 }
 
 /** Ranks every candidate by likelihood. A mismatch lowers a rank and never excludes. */
@@ -111,21 +169,22 @@ export function rankCandidates(
   candidates: readonly Candidate[],
   observation: SeekMarks,
 ): RankedCandidate[] {
+  const likelihoods = [
+    ...UNPAIRED_ATTRIBUTES.map((attribute) =>
+      buildLikelihood(candidates, attribute, observation[attribute]),
+    ),
+    ...EAR_MARK_PAIRS.map((pair) =>
+      buildPairLikelihood(candidates, pair, observation),
+    ),
+  ];
   const ranked = candidates.map(({ id, marks }) => ({
     id,
     marks,
-    probability: 1,
+    probability: likelihoods.reduce(
+      (product, getLikelihood) => product * getLikelihood(marks),
+      1,
+    ),
   }));
-  for (const attribute of SEEK_ATTRIBUTES) {
-    const observed = observation[attribute];
-    if (observed !== undefined) {
-      const likelihoods = buildLikelihoods(candidates, attribute, observed);
-      for (const candidate of ranked) {
-        candidate.probability *=
-          likelihoods.get(candidate.marks[attribute]) ?? 0;
-      }
-    }
-  }
   const total = sumBy(ranked, ({ probability }) => probability);
   for (const candidate of ranked) {
     candidate.probability /= total;
@@ -133,10 +192,27 @@ export function rankCandidates(
   return ranked.sort((first, second) => second.probability - first.probability);
 }
 
+/** Swaps an ear's two observed tears or holes if the record has one of them in the other order. */
+function alignEarMarks(observation: SeekMarks, recorded: SeekMarks): SeekMarks {
+  const isMatch = (observed: SeekAttribute, other: SeekAttribute): boolean =>
+    isEarPosition(observation[observed]) &&
+    observation[observed] === recorded[other];
+  const aligned = { ...observation };
+  for (const [main, second] of EAR_MARK_PAIRS) {
+    const matchesInOrder = isMatch(main, main) || isMatch(second, second);
+    if (!matchesInOrder && (isMatch(main, second) || isMatch(second, main))) {
+      aligned[main] = observation[second];
+      aligned[second] = observation[main];
+    }
+  }
+  return aligned;
+}
+
 export function compareMarks(
-  observation: SeekMarks,
+  observedMarks: SeekMarks,
   recorded: SeekMarks,
 ): MarkComparison {
+  const observation = alignEarMarks(observedMarks, recorded);
   const observed = SEEK_ATTRIBUTES.filter(
     (attribute) => observation[attribute] !== undefined,
   );

@@ -74,10 +74,6 @@ export class ShiftRepo extends Table<Shift> {
     );
   }
 
-  removeFuture(staffId: string, now: Instant): Promise<void> {
-    return this.removeFutureByStaffIds([staffId], now);
-  }
-
   removeFutureByStaffIds(
     staffIds: readonly string[],
     now: Instant,

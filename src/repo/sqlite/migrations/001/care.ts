@@ -26,6 +26,7 @@ function buildOccurrenceSchema(
       skipped INTEGER NOT NULL DEFAULT 0,
       byId TEXT REFERENCES staff,
       loggedAt TEXT,
+      movedTo TEXT,
       overdueAlerted ANY,
       ${extraColumns}
       FOREIGN KEY (elephantId, scheduleId)
