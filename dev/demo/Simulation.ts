@@ -29,6 +29,7 @@ export class Simulation {
   fences: FenceSection[] = [];
   /** Days until the present, at which the simulation ends. */
   remainingDays: number;
+  private weighingCount = 0;
 
   constructor(
     readonly size: ReserveSize,
@@ -49,6 +50,11 @@ export class Simulation {
 
   get wildElephants(): Elephant[] {
     return this.elephants.slice(this.size.calfCount);
+  }
+
+  /** Calves are weighed in rotation. */
+  takeNextCalfId(): string {
+    return this.calves[this.weighingCount++ % this.size.calfCount]?.id ?? '';
   }
 
   pickRanger(): Actor {

@@ -30,6 +30,14 @@ export async function simulateRound(
   if (random.nextBoolean(0.01)) {
     return;
   }
+  // Two of last evening's feedings are left unlogged, so that something is overdue.
+  if (simulation.remainingDays === 1 && dueTime === '21:00') {
+    const feedings = await repo.feedingLogs.listInRound({ dueDate, dueTime });
+    for (const { id } of feedings.slice(2)) {
+      await simulation.runCommand(completeOccurrence, { kind, id }, keeper);
+    }
+    return;
+  }
   if (random.nextBoolean(0.3)) {
     const feedings = await repo.feedingLogs.listInRound({ dueDate, dueTime });
     await simulation.runCommand(
@@ -114,7 +122,7 @@ export async function simulateVetVisit(simulation: Simulation): Promise<void> {
   }
   await simulation.repeatEvent(4, async () => {
     const { id, birthDate, healthStatus } = await repo.elephants.get(
-      random.pickItem(simulation.calves).id,
+      simulation.takeNextCalfId(),
     );
     const weightKg = Math.round(
       110 +

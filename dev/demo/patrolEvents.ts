@@ -131,7 +131,7 @@ export async function simulatePatrol(simulation: Simulation): Promise<void> {
       simulation.pickRanger(),
     ),
   );
-  if (simulation.remainingDays % DAYS_BETWEEN_DEATHS === 12) {
+  if (simulation.remainingDays % DAYS_BETWEEN_DEATHS === 1) {
     await reportCarcass(simulation);
   }
 }
