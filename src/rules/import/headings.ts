@@ -7,7 +7,7 @@ import type { Cell, ImportField, ImportList } from './types';
 const MAX_HEADING_LENGTH = 80;
 
 /** Words that a heading means the same without, as in "Est. age" and "Tag no.". */
-const STOP_WORDS = new Set(
+const IGNORED_WORDS = new Set(
   splitTerms(`elephant, animal, individual, s, est, estimated, approx,
     approximate, current, no, nr, num, number, in`),
 );
@@ -45,7 +45,7 @@ function rankFields(
   }
   const exactKey = toHeadingKey(heading);
   const words = splitHeading(heading.replace(/[([].*[)\]]/, '')).filter(
-    (word) => !STOP_WORDS.has(word),
+    (word) => !IGNORED_WORDS.has(word),
   );
   return Object.entries(fields).flatMap(([fieldName, field]) => {
     const keys = HEADING_KEYS.get(field) ?? [];
