@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@dr.pogodin',
+  '@kayahr',
   '@noble',
   'uuid',
   'mobx',

@@ -1,7 +1,4 @@
-import '@kayahr/text-encoding/encodings/utf-16be';
-import '@kayahr/text-encoding/encodings/utf-16le';
-import '@kayahr/text-encoding/encodings/windows-1252';
 import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
 
-// Hermes has `TextEncoder` but no `TextDecoder`.
+// Hermes has `TextEncoder` but no `TextDecoder`. This build decodes UTF-8 only.
 Object.assign(globalThis, { TextDecoder });
