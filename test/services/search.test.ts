@@ -41,6 +41,7 @@ describe('an elephant', () => {
     ['Tembeli', 'mbel'],
     ['Big  Tusker', ' big tusker '],
     ["Ng'ombe", "ng'o"],
+    ["Ng'ombe", 'ng’o'],
     ['The "Duke"', '"duke'],
     ['100% wild', '%'],
     ['Calf_7', '_'],
