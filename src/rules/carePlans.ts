@@ -84,12 +84,9 @@ export function listTimeSlots(
   );
 }
 
-export type DayEntry = Pick<Occurrence, 'dueTime' | 'dueAt' | 'loggedAt'>;
-
-export interface MovedTime {
-  newTime: LocalTime;
-  /** Whether the occurrence at the old time is logged or due, and therefore stays. */
-  isSettled: boolean;
+export interface OccurrenceTime extends Pick<Occurrence, 'id' | 'dueTime'> {
+  /** The plan's time that the occurrence stands for, if an edit moved its own. */
+  movedTo: LocalTime | null;
 }
 
 function getMinutesToNearest(
@@ -102,38 +99,48 @@ function getMinutesToNearest(
   );
 }
 
+/** Those of `times` nearest to `others`, no more of them than `others`, in order. */
+function listNearestTimes(
+  times: readonly LocalTime[],
+  others: readonly LocalTime[],
+): LocalTime[] {
+  return [...times]
+    .sort(
+      (first, second) =>
+        getMinutesToNearest(first, others) -
+        getMinutesToNearest(second, others),
+    )
+    .slice(0, others.length)
+    .sort();
+}
+
 /**
- * Pairs each of one day's occurrences whose time has left `planTimes` with the
- * nearest time that has joined it. Settled occurrences are paired first.
+ * Returns one day's occurrences with `movedTo` brought up to date for an edit.
+ * The times that leave the plan are paired, in order, with those that join it.
  */
-export function listMovedTimes(
-  occurrences: readonly DayEntry[],
-  planTimes: readonly LocalTime[],
-  now: Instant,
-): MovedTime[] {
-  const addedTimes = planTimes.filter(
-    (time) => !occurrences.some(({ dueTime }) => dueTime === time),
-  );
-  return occurrences
-    .filter(({ dueTime }) => !planTimes.includes(dueTime))
-    .map(({ dueTime, dueAt, loggedAt }) => ({
-      dueTime,
-      isSettled: loggedAt !== null || dueAt <= now,
-      distance: getMinutesToNearest(dueTime, addedTimes),
-    }))
-    .sort((first, second) => first.distance - second.distance)
-    .slice(0, addedTimes.length)
-    .sort((first, second) => Number(second.isSettled) - Number(first.isSettled))
-    .flatMap(({ dueTime, isSettled }) => {
-      const newTime = addedTimes
-        .sort(
-          (first, second) =>
-            getMinutesToNearest(first, [dueTime]) -
-            getMinutesToNearest(second, [dueTime]),
-        )
-        .shift();
-      return newTime ? { newTime, isSettled } : [];
-    });
+export function applyTimeChanges<Row extends OccurrenceTime>(
+  occurrences: readonly Row[],
+  oldTimes: readonly LocalTime[],
+  newTimes: readonly LocalTime[],
+): Row[] {
+  const removedTimes = oldTimes.filter((time) => !newTimes.includes(time));
+  const addedTimes = newTimes.filter((time) => !oldTimes.includes(time));
+  const sources = listNearestTimes(removedTimes, addedTimes);
+  const targets = listNearestTimes(addedTimes, removedTimes);
+  const rows = occurrences.map((row): Row => ({
+    ...row,
+    movedTo:
+      targets[sources.indexOf(row.movedTo ?? row.dueTime)] ?? row.movedTo,
+  }));
+  // An occurrence whose own time is in the plan stands for that time, and hands on any other.
+  for (const row of rows.filter(({ dueTime }) => newTimes.includes(dueTime))) {
+    const displaced = rows.find(({ movedTo }) => movedTo === row.dueTime);
+    if (displaced) {
+      displaced.movedTo = row.movedTo;
+    }
+    row.movedTo = null;
+  }
+  return rows;
 }
 
 type LastDose = Pick<TreatmentCourse, 'lastDoseDate' | 'lastDoseTime'>;

@@ -10,7 +10,7 @@ import {
 } from '../utils/dates';
 import type { Confirmation } from './questions';
 
-const MAX_UNCONFIRMED_JUMP_DAYS = 35;
+export const MAX_UNCONFIRMED_JUMP_DAYS = 35;
 /** Routine clock corrections are smaller than this. */
 const BACKWARD_TOLERANCE_MS = 5 * MINUTE_MS;
 
@@ -37,6 +37,14 @@ export function findClockProblem(
     return 'ahead';
   }
   return null;
+}
+
+/** Whether `lastWriteAt` is close enough to `now` to reveal a later correction of the clock. */
+export function hasRecentWrite(
+  { lastWriteAt }: Metadata,
+  now: Instant,
+): boolean {
+  return lastWriteAt !== null && getElapsedMs(lastWriteAt, now) < MINUTE_MS;
 }
 
 export function getUtcOffsetMinutes(now: Instant): number {

@@ -1,4 +1,6 @@
+import type { OccurrenceTime } from '../../rules/carePlans';
 import type {
+  CarePlan,
   Occurrence,
   PlanScope,
   RoundKey,
@@ -17,13 +19,8 @@ export interface PlanSource {
   matchSlot: Sql;
 }
 
-export interface PlannedOccurrence extends Pick<
-  Occurrence,
-  'scheduleId' | 'dueDate' | 'dueTime' | 'dueAt' | 'loggedAt'
-> {
-  /** The plan's current times, as JSON. */
-  planTimes: string;
-}
+type PlannedOccurrence = OccurrenceTime &
+  Pick<Occurrence, 'dueDate' | 'dueAt' | 'loggedAt'>;
 
 /** Ids start with the due date, so a period is a range of the primary key. */
 export function matchDueIn({ from, to }: Period, idColumn = sql`id`): Sql {
@@ -64,11 +61,10 @@ export class OccurrenceGenerator {
       JOIN json_each(plan.times) ORDER BY value`);
   }
 
-  /** `slots` is in time order. Existing occurrences are left as they are. */
+  /** `slots` is in time order. A slot that has an occurrence, or a moved one, gets none. */
   async insertOccurrences(
     slots: readonly TimeSlot[],
     scope: PlanScope,
-    excludedIds: readonly string[],
   ): Promise<void> {
     if (!slots[0]) {
       return;
@@ -81,24 +77,29 @@ export class OccurrenceGenerator {
       FROM ${selectSlots(slots)} AS slot
       CROSS JOIN ${this.selectRunningPlans(slots[0].dueDate, scope)} AS plan
       WHERE instr(plan.times, slot.dueTime) AND ${this.plans.matchSlot}
-        AND occurrenceId NOT IN ${excludedIds}
+        AND occurrenceId NOT IN (
+          SELECT dueDate || 'T' || movedTo || '/' || scheduleId FROM ${this.table}
+          WHERE id > ${slots[0].dueDate} AND movedTo IS NOT NULL)
       ON CONFLICT (id) DO NOTHING`);
   }
 
-  /** The occurrences in `period` of each running plan that has one at a time it has dropped. */
-  listOfRetimedPlans(
-    period: Period,
-    scope: PlanScope,
+  listByPlan(
+    { id, elephantId }: CarePlan,
+    from: LocalDate,
   ): Promise<PlannedOccurrence[]> {
-    const matchPlan = (alias: Sql): Sql => sql`
-      ${alias}.elephantId = plan.elephantId AND ${alias}.scheduleId = plan.id
-      AND ${matchDueIn(period, sql`${alias}.id`)}`;
     return this.db.selectAll(sql`
-      SELECT scheduleId, dueDate, dueTime, dueAt, loggedAt, plan.times AS planTimes
-      FROM ${this.selectRunningPlans(period.from, scope)} AS plan
-      CROSS JOIN ${this.table} AS occurrence ON ${matchPlan(sql`occurrence`)}
-      WHERE EXISTS (SELECT 1 FROM ${this.table} AS dropped
-        WHERE ${matchPlan(sql`dropped`)} AND NOT instr(plan.times, dropped.dueTime))`);
+      SELECT id, dueDate, dueTime, dueAt, loggedAt, movedTo FROM ${this.table}
+      WHERE elephantId = ${elephantId} AND scheduleId = ${id} AND id > ${from}`);
+  }
+
+  updateMovedTimes(occurrences: readonly OccurrenceTime[]): Promise<void> {
+    const timesById = Object.fromEntries(
+      occurrences.map(({ id, movedTo }) => [id, movedTo]),
+    );
+    return this.db.execute(sql`
+      UPDATE ${this.table} SET movedTo = source.value
+      FROM json_each(${JSON.stringify(timesById)}) AS source
+      WHERE ${this.table}.id = source.key AND movedTo IS NOT source.value`);
   }
 
   /** Removes the pending occurrences in `period`, or only those due after `after`. */

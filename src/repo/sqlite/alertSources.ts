@@ -32,13 +32,20 @@ const FENCE_NAME = selectName('fenceSection', 'fenceId').text;
 const IS_FENCE_UNDELETED =
   '(SELECT deleted = 0 FROM fenceSection WHERE id = fenceId)';
 
-function buildOverdueSource(table: string, priority: string): AlertSource {
+function buildOverdueSource(
+  table: string,
+  planFilter: string,
+  priority: string,
+): AlertSource {
   return {
     table,
     condition: 'loggedAt IS NULL',
     matchCutoff: ({ overdueAt }) => sql`dueAt <= ${overdueAt}`,
     marker: 'overdueAlerted',
     episode: '1',
+    filter: `${planFilter}
+      AND (SELECT deleted = 0 FROM inventoryItem WHERE id = itemId)
+      AND (SELECT lifeStatus = 'active' FROM elephant WHERE id = elephantId)`,
     dedupeKey: 'id',
     subject: ELEPHANT_NAME,
     priority,
@@ -46,7 +53,7 @@ function buildOverdueSource(table: string, priority: string): AlertSource {
   };
 }
 
-/** A column of the same elephant's nearest logged feeding in one direction. */
+/** A column of the same elephant's nearest logged feeding in one direction, the poorest of a tie. */
 function selectNeighbourFeeding(
   column: string,
   direction: '<' | '>',
@@ -55,7 +62,7 @@ function selectNeighbourFeeding(
   return `(SELECT other.${column} FROM feedingLog AS other
     WHERE other.elephantId = feedingLog.elephantId AND other.doneAt IS NOT NULL
       AND other.dueAt ${direction} feedingLog.dueAt AND ${condition}
-    ORDER BY other.dueAt ${direction === '<' ? 'DESC' : 'ASC'} LIMIT 1)`;
+    ORDER BY other.dueAt ${direction === '<' ? 'DESC' : 'ASC'}, other.eatenPercent LIMIT 1)`;
 }
 
 export const ALERT_SOURCES: Record<AlertKind, AlertSource> = {
@@ -135,11 +142,16 @@ export const ALERT_SOURCES: Record<AlertKind, AlertSource> = {
     priority: '1',
     isGrouped: true,
   },
-  overdue_feeding: {
-    ...buildOverdueSource('feedingLog', '2'),
-    filter: '(SELECT deleted = 0 FROM feedingSchedule WHERE id = scheduleId)',
-  },
-  overdue_dose: buildOverdueSource('dose', '3'),
+  overdue_feeding: buildOverdueSource(
+    'feedingLog',
+    '(SELECT deleted = 0 FROM feedingSchedule WHERE id = scheduleId)',
+    '2',
+  ),
+  overdue_dose: buildOverdueSource(
+    'dose',
+    '(SELECT active FROM treatmentCourse WHERE id = scheduleId)',
+    '3',
+  ),
   overdue_task: {
     table: 'task',
     condition: 'isOpen = 1',

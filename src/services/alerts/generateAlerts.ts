@@ -1,29 +1,51 @@
 import { t } from '../../i18n';
 import type { Repo, RepoDatabase, TrackedResult } from '../../repo/Repo';
 import { getAlertCutoffs } from '../../rules/alerts';
-import { type ClockProblem, findClockProblem } from '../../rules/clock';
+import {
+  type ClockProblem,
+  findClockProblem,
+  hasRecentWrite,
+} from '../../rules/clock';
 import type { AlertCutoffs, AlertKind } from '../../types/alerts';
 import type { Instant } from '../../types/common';
+import type { Metadata } from '../../types/reserve';
 import { catchUpOccurrences, isCatchUpNeeded } from '../care/catchUp';
 
-interface PendingWork {
-  clockProblem: ClockProblem | null;
-  shouldCatchUp: boolean;
-  kinds: AlertKind[];
+function shouldCatchUp(metadata: Metadata, now: Instant): boolean {
+  return (
+    findClockProblem(metadata, now) === null && isCatchUpNeeded(metadata, now)
+  );
 }
 
-async function findPendingWork(
+async function insertAlerts(
+  repo: Repo,
+  kinds: readonly AlertKind[],
+  cutoffs: AlertCutoffs,
+): Promise<void> {
+  for (const kind of kinds) {
+    await repo.alerts.generator.insertPending(
+      kind,
+      cutoffs,
+      t(`alerts.messages.${kind}`, { returnObjects: true }),
+    );
+  }
+}
+
+/** Reads the metadata anew, because a restore may have come between two queued jobs. */
+async function catchUpAndAlert(
   repo: Repo,
   cutoffs: AlertCutoffs,
-): Promise<PendingWork> {
+): Promise<ClockProblem | null> {
   const metadata = await repo.metadata.get();
-  const clockProblem = findClockProblem(metadata, cutoffs.now);
-  return {
-    clockProblem,
-    shouldCatchUp:
-      clockProblem === null && isCatchUpNeeded(metadata, cutoffs.now),
-    kinds: await repo.alerts.generator.listPendingKinds(cutoffs),
-  };
+  if (shouldCatchUp(metadata, cutoffs.now)) {
+    await catchUpOccurrences(repo, metadata, cutoffs.now);
+  }
+  await insertAlerts(
+    repo,
+    await repo.alerts.generator.listPendingKinds(cutoffs),
+    cutoffs,
+  );
+  return findClockProblem(metadata, cutoffs.now);
 }
 
 /**
@@ -36,35 +58,25 @@ export async function generateAlerts(
   now: Instant,
 ): Promise<TrackedResult<ClockProblem | null>> {
   const cutoffs = getAlertCutoffs(now);
-  const { value: work } = await database.read((repo) =>
-    findPendingWork(repo, cutoffs),
+  const { value: metadata } = await database.read((repo) =>
+    repo.metadata.get(),
   );
-  if (!work.shouldCatchUp && work.kinds.length === 0) {
-    return { value: work.clockProblem, tables: [] };
+  if (shouldCatchUp(metadata, now)) {
+    return database.write((repo) => catchUpAndAlert(repo, cutoffs));
   }
 
+  const clockProblem = findClockProblem(metadata, now);
+  const { value: kinds } = await database.read((repo) =>
+    repo.alerts.generator.listPendingKinds(cutoffs),
+  );
+  if (kinds.length === 0) {
+    return { value: clockProblem, tables: [] };
+  }
   return database.write(async (repo) => {
-    // A restore may have replaced the database since the read.
-    const {
-      clockProblem,
-      shouldCatchUp,
-      kinds: knownKinds,
-    } = await findPendingWork(repo, cutoffs);
-    if (shouldCatchUp) {
-      await catchUpOccurrences(repo, now);
-    } else {
+    if (!hasRecentWrite(metadata, now)) {
       await repo.metadata.recordWrite(now, 0);
     }
-    const kinds = shouldCatchUp
-      ? await repo.alerts.generator.listPendingKinds(cutoffs)
-      : knownKinds;
-    for (const kind of kinds) {
-      await repo.alerts.generator.insertPending(
-        kind,
-        cutoffs,
-        t(`alerts.messages.${kind}`, { returnObjects: true }),
-      );
-    }
+    await insertAlerts(repo, kinds, cutoffs);
     return clockProblem;
   });
 }

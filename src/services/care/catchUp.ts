@@ -1,6 +1,6 @@
 import type { Repo } from '../../repo/Repo';
 import { getAlertCutoffs } from '../../rules/alerts';
-import { toTimeSlot } from '../../rules/carePlans';
+import { listTimeSlots, toTimeSlot } from '../../rules/carePlans';
 import {
   buildClockConfirmation,
   findClockProblem,
@@ -12,12 +12,12 @@ import {
   type CareKind,
   type Occurrence,
   type PlanScope,
+  type TimeSlot,
 } from '../../types/care';
 import type { Instant, LocalDate, LocalTime, Period } from '../../types/common';
 import type { Metadata } from '../../types/reserve';
-import { addDays, toLocalDate } from '../../utils/dates';
+import { addDays, listDates, toLocalDate } from '../../utils/dates';
 import { type CommandContext, requireConfirmation } from '../command';
-import { generateOccurrences } from './generateOccurrences';
 
 /** Time zones are up to 26 hours apart. */
 const MAX_ZONE_SHIFT_DAYS = 2;
@@ -26,27 +26,44 @@ export function getOccurrenceRepo(repo: Repo, kind: CareKind): Repo['doses'] {
   return kind === 'feeding' ? repo.feedingLogs : repo.doses;
 }
 
-/** This is after today if the phone has moved west across midnight. */
-async function getLastGeneratedDate(
+async function generateOccurrences(
   repo: Repo,
+  kind: CareKind,
+  period: Period,
+  scope: PlanScope,
+  isIncluded: (slot: TimeSlot) => boolean,
+): Promise<void> {
+  const { generator } = getOccurrenceRepo(repo, kind);
+  const times = await generator.listTimes(period.from, scope);
+  await generator.insertOccurrences(
+    listTimeSlots(listDates(period), times).filter(isIncluded),
+    scope,
+  );
+}
+
+/** This is after today if the phone has moved west across midnight. */
+function getLastGeneratedDate(
+  { generatedThrough }: Metadata,
   now: Instant,
-): Promise<LocalDate> {
-  return (await repo.metadata.get()).generatedThrough ?? toLocalDate(now);
+): LocalDate {
+  return generatedThrough ?? toLocalDate(now);
 }
 
 /** Recomputes the instants of upcoming occurrences in the current time zone. */
 async function alignWithTimeZone(
   repo: Repo,
-  kind: CareKind,
+  kinds: readonly CareKind[],
   now: Instant,
 ): Promise<void> {
-  const { generator } = getOccurrenceRepo(repo, kind);
   const period = {
     from: addDays(toLocalDate(now), -MAX_ZONE_SHIFT_DAYS),
-    to: await getLastGeneratedDate(repo, now),
+    to: getLastGeneratedDate(await repo.metadata.get(), now),
   };
-  const rounds = await generator.listUpcomingRounds(period, now);
-  await generator.updateDueInstants(rounds.map(toTimeSlot), now);
+  for (const kind of kinds) {
+    const { generator } = getOccurrenceRepo(repo, kind);
+    const rounds = await generator.listUpcomingRounds(period, now);
+    await generator.updateDueInstants(rounds.map(toTimeSlot), now);
+  }
 }
 
 /** Removes what a fast clock left pending on the days of `period`. */
@@ -74,24 +91,25 @@ export function isCatchUpNeeded(
  */
 export async function catchUpOccurrences(
   repo: Repo,
+  metadata: Metadata,
   now: Instant,
 ): Promise<void> {
   const today = toLocalDate(now);
-  const lastDate = await getLastGeneratedDate(repo, now);
-  for (const kind of CARE_KINDS) {
-    await alignWithTimeZone(repo, kind, now);
+  const lastDate = getLastGeneratedDate(metadata, now);
+  const utcOffsetMinutes = getUtcOffsetMinutes(now);
+  if (utcOffsetMinutes !== metadata.utcOffsetMinutes) {
+    await alignWithTimeZone(repo, CARE_KINDS, now);
   }
   if (lastDate < today) {
     const period = { from: addDays(lastDate, 1), to: today };
     await clearDays(repo, period);
     for (const kind of CARE_KINDS) {
-      const { generator } = getOccurrenceRepo(repo, kind);
-      await generateOccurrences(generator, period, {}, now, () => true);
+      await generateOccurrences(repo, kind, period, {}, () => true);
     }
   }
   await repo.metadata.update({
     generatedThrough: lastDate < today ? today : lastDate,
-    utcOffsetMinutes: getUtcOffsetMinutes(now),
+    utcOffsetMinutes,
     lastWriteAt: now,
   });
 }
@@ -109,14 +127,15 @@ export async function regenerateToday(
   const { generator } = getOccurrenceRepo(repo, kind);
   const period = {
     from: toLocalDate(now),
-    to: await getLastGeneratedDate(repo, now),
+    to: getLastGeneratedDate(await repo.metadata.get(), now),
   };
+  await generator.removePending(period, scope, now);
   await generateOccurrences(
-    generator,
+    repo,
+    kind,
     period,
     scope,
-    now,
-    isPassedTimeIncluded,
+    ({ dueAt, dueTime }) => dueAt > now || isPassedTimeIncluded(dueTime),
   );
 }
 
@@ -125,10 +144,13 @@ export async function regenerateToday(
  * days ahead are withdrawn, to happen again on time. A long jump may be a reset
  * clock or its correction, so the recorded days that it crosses stay as they are.
  */
-async function adoptConfirmedDate(context: CommandContext): Promise<void> {
+async function adoptConfirmedDate(
+  context: CommandContext,
+  metadata: Metadata,
+): Promise<void> {
   const { repo, now } = context;
   const today = toLocalDate(now);
-  let lastDate = await getLastGeneratedDate(repo, now);
+  let lastDate = getLastGeneratedDate(metadata, now);
   await repo.alerts.removeByDedupeKeys(
     await repo.alerts.generator.unmarkPremature(getAlertCutoffs(now)),
   );
@@ -141,10 +163,13 @@ async function adoptConfirmedDate(context: CommandContext): Promise<void> {
   } else {
     await clearDays(repo, { from: addDays(today, 1), to: lastDate });
   }
-  await repo.metadata.update({
-    generatedThrough: lastDate < today ? lastDate : today,
-  });
-  await catchUpOccurrences(repo, now);
+  const generatedThrough = lastDate < today ? lastDate : today;
+  // What is upcoming again may date from another time zone.
+  await catchUpOccurrences(
+    repo,
+    { ...metadata, generatedThrough, utcOffsetMinutes: null },
+    now,
+  );
   for (const kind of CARE_KINDS) {
     await regenerateToday(context, kind, {});
   }
@@ -163,9 +188,9 @@ export async function requireCurrentOccurrences(
       'clock',
       buildClockConfirmation(clockProblem, now),
     );
-    await adoptConfirmedDate(context);
+    await adoptConfirmedDate(context, metadata);
   } else if (isCatchUpNeeded(metadata, now)) {
-    await catchUpOccurrences(repo, now);
+    await catchUpOccurrences(repo, metadata, now);
   }
 }
 
@@ -180,7 +205,7 @@ export async function replanUndone(
     .map(({ scheduleId }) => scheduleId);
   if (planIds.length > 0) {
     await requireCurrentOccurrences(context);
-    await alignWithTimeZone(context.repo, kind, context.now);
+    await alignWithTimeZone(context.repo, [kind], context.now);
     await regenerateToday(context, kind, { planIds });
   }
 }

@@ -8,88 +8,24 @@ import {
   treatmentCourseSchema,
 } from '../../rules/carePlans';
 import { recordIdSchema } from '../../rules/fields';
-import type { CareKind, CarePlan, FeedingSchedule } from '../../types/care';
-import type { LocalTime } from '../../types/common';
+import type { FeedingSchedule } from '../../types/care';
 import { listIds } from '../../utils/collections';
-import { getWeekday, toInstant, toLocalDate } from '../../utils/dates';
+import { getWeekday, toLocalDate } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import {
   type CommandContext,
   defineCommand,
-  requireAnswer,
   requireConfirmation,
   requireDeleteConfirmation,
 } from '../command';
 import { confirmExpiredUse } from '../inventory/stock';
 import { getUndeletedRecord, requireItem } from '../records';
+import { regenerateToday, requireCurrentOccurrences } from './catchUp';
 import {
-  getOccurrenceRepo,
-  regenerateToday,
-  requireCurrentOccurrences,
-} from './catchUp';
-
-/** Asks whether the passed ones of `times` count today, and returns those left out. */
-function chooseOmittedTimes(
-  context: CommandContext,
-  kind: CareKind,
-  times: readonly LocalTime[],
-): LocalTime[] {
-  const passedTimes = times.filter(
-    (time) => toInstant(toLocalDate(context.now), time) <= context.now,
-  );
-  if (passedTimes.length === 0) {
-    return [];
-  }
-  const answer = requireAnswer(context, 'passedTimes', {
-    title: t('care.passedTitle'),
-    message: t('care.passedMessage', {
-      count: passedTimes.length,
-      times: passedTimes.join(', '),
-    }),
-    choices: [
-      { value: 'today', label: t('care.countToday') },
-      { value: 'next', label: t(`care.${kind}.startWithNext`) },
-    ],
-  });
-  return answer === 'today' ? [] : passedTimes;
-}
-
-function startPlans(
-  context: CommandContext,
-  kind: CareKind,
-  planIds: readonly string[],
-  omittedTimes: readonly LocalTime[],
-): Promise<void> {
-  return regenerateToday(
-    context,
-    kind,
-    { planIds },
-    (time) => !omittedTimes.includes(time),
-  );
-}
-
-/** Asks before an occurrence that is still to come is lost to a time that has passed. */
-async function regenerateEditedPlan(
-  context: CommandContext,
-  kind: CareKind,
-  plan: CarePlan,
-): Promise<void> {
-  const { repo, now } = context;
-  const todaysOccurrences = await getOccurrenceRepo(repo, kind).listByPlan(
-    plan,
-    toLocalDate(now),
-  );
-  const movedTimes = listMovedTimes(todaysOccurrences, plan.times, now)
-    .filter(({ isSettled }) => plan.active && !isSettled)
-    .map(({ newTime }) => newTime);
-  const omittedTimes = chooseOmittedTimes(context, kind, movedTimes.sort());
-  await regenerateToday(
-    context,
-    kind,
-    { planIds: [plan.id] },
-    (time) => movedTimes.includes(time) && !omittedTimes.includes(time),
-  );
-}
+  chooseOmittedTimes,
+  regenerateEditedPlan,
+  startPlans,
+} from './planTimes';
 
 async function confirmRepeatedFood(
   context: CommandContext,
@@ -126,10 +62,15 @@ export const saveFeedingSchedule = defineCommand({
         ...fields,
         active: fields.active && !existing.deleted,
       });
-      await regenerateEditedPlan(context, 'feeding', {
-        ...existing,
-        ...fields,
-      });
+      await regenerateEditedPlan(
+        context,
+        'feeding',
+        {
+          ...existing,
+          ...fields,
+        },
+        existing.times,
+      );
       return;
     }
 
@@ -187,7 +128,7 @@ export const saveTreatmentCourse = defineCommand({
         ...fields,
         ...getEditedLastDose(existing, fields),
       });
-      await regenerateEditedPlan(context, 'dose', course);
+      await regenerateEditedPlan(context, 'dose', course, existing.times);
       return;
     }
 
