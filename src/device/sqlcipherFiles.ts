@@ -4,9 +4,9 @@ const SCRATCH_DATABASE = 'scratch.db';
 /** The scratch database stays empty, so its key protects nothing. */
 const SCRATCH_KEY = '0'.repeat(64);
 
-/** What SQLite reports for a wrong key or a damaged file. */
-const UNREADABLE_FILE_PATTERN =
-  /not a database|malformed|corrupt|unsupported file format|SQL logic error/i;
+/** Failures that say nothing about the file. A damaged file can raise any other. */
+const DEVICE_FAILURE_PATTERN =
+  /disk I\/O|disk is full|out of memory|unable to open database file|is locked|readonly/i;
 
 type FileTransfers = Pick<
   DatabasePort,
@@ -18,9 +18,9 @@ export function toRawKey(hexKey: string): string {
   return `x'${hexKey}'`;
 }
 
-/** Turns "this file cannot be read" into false. Other failures, such as a full disk, are rethrown. */
+/** Turns "this file cannot be read" into false. Device failures, such as a full disk, are rethrown. */
 export function rejectUnlessUnreadable(error: unknown): false {
-  if (!UNREADABLE_FILE_PATTERN.test(String(error))) {
+  if (DEVICE_FAILURE_PATTERN.test(String(error))) {
     throw error;
   }
   return false;
