@@ -88,7 +88,7 @@ export interface DocumentPort {
   shareFile(file: OutgoingFile): Promise<boolean>;
 }
 
-/** The longer side in pixels. It keeps a photo far below Android's 2 MB row limit. */
+/** The longer side in pixels. */
 export const MAX_PHOTO_SIZE = 1024;
 export const PHOTO_QUALITY = 0.7;
 
@@ -106,7 +106,7 @@ export interface PhotoPort {
 
 export interface ClockPort {
   getNow(): Instant;
-  /** Monotonic milliseconds since the device booted. */
+  /** Monotonic milliseconds since the device booted. It pauses in deep sleep. */
   getUptimeMs(): number;
 }
 

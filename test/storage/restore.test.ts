@@ -1,10 +1,10 @@
+import { JobCancelledError } from '../../src/services/ProgressReporter';
 import {
   changePin,
   createRecoveryCode,
   setInitialPin,
 } from '../../src/services/reserve/commands';
 import { searchRecords } from '../../src/services/reserve/queries';
-import { JobCancelledError } from '../../src/services/ProgressReporter';
 import { createBackup } from '../../src/services/storage/createBackup';
 import { deliverFile } from '../../src/services/temporaryFiles';
 import { VERIFIED_MANAGER } from '../../src/types/staff';

@@ -4,7 +4,6 @@ import {
   feedingScheduleSchema,
   getEditedLastDose,
   getLastDose,
-  listMovedTimes,
   treatmentCourseSchema,
 } from '../../rules/carePlans';
 import { recordIdSchema } from '../../rules/fields';
