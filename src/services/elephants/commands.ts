@@ -16,6 +16,7 @@ import type {
   ElephantRecordCounts,
   LifeStatus,
 } from '../../types/elephants';
+import { listIds } from '../../utils/collections';
 import { toLocalDate } from '../../utils/dates';
 import { regenerateToday, requireCurrentOccurrences } from '../care/catchUp';
 import {
@@ -40,20 +41,33 @@ const REMOVED_RECORDS = [
 const UNLINKED_RECORDS = ['incidents', 'tasks', 'calves'] as const;
 
 /** Pauses or resumes the elephants' plans without writing the plans' own flags. */
-export async function changeLifeStatus(
+export async function changeLifeStatuses(
+  context: CommandContext,
+  changes: readonly Pick<Elephant, 'id' | 'lifeStatus' | 'deceasedOn'>[],
+): Promise<void> {
+  await requireCurrentOccurrences(context);
+  await context.repo.elephants.updateMany(
+    changes.map(({ id, lifeStatus, deceasedOn }) => ({
+      id,
+      lifeStatus,
+      deceasedOn: lifeStatus === 'deceased' ? deceasedOn : null,
+    })),
+  );
+  for (const kind of CARE_KINDS) {
+    await regenerateToday(context, kind, { elephantIds: listIds(changes) });
+  }
+}
+
+export function changeLifeStatus(
   context: CommandContext,
   elephantIds: readonly string[],
   lifeStatus: LifeStatus,
   deceasedOn: LocalDate | null,
 ): Promise<void> {
-  await requireCurrentOccurrences(context);
-  await context.repo.elephants.updateByIds(elephantIds, {
-    lifeStatus,
-    deceasedOn: lifeStatus === 'deceased' ? deceasedOn : null,
-  });
-  for (const kind of CARE_KINDS) {
-    await regenerateToday(context, kind, { elephantIds });
-  }
+  return changeLifeStatuses(
+    context,
+    elephantIds.map((id) => ({ id, lifeStatus, deceasedOn })),
+  );
 }
 
 /** The active calves under five that `mother` leaves, or null if there are none. */
