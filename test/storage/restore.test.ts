@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { JobCancelledError } from '../../src/services/ProgressReporter';
 import {
   changePin,
@@ -134,6 +135,19 @@ describe('on the same phone', () => {
     await phone.startApp();
 
     expect(phone.listFileHashes()).toEqual(hashes);
+  });
+
+  test('a confirmed restore takes on no side file of an earlier, killed one', async () => {
+    const sideFilePath = phone.databasePath.replace(
+      'reserve.db',
+      'replacement.db-wal',
+    );
+    fs.writeFileSync(sideFilePath, 'stale');
+
+    await phone.stageBackup(await phone.saveBackup());
+    await phone.services.storage.commitRestore();
+
+    expect(fs.existsSync(sideFilePath)).toBe(false);
   });
 
   test('a passphrase opens its backup however its accents were composed', async () => {

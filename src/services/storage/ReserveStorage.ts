@@ -119,10 +119,10 @@ export class ReserveStorage {
     if ((await keystore.readKey()) === null) {
       await storeKey(keystore, this.stagedKey);
     }
-    await databases.rename(
-      STAGED_DATABASE,
-      this.isOpen ? REPLACEMENT_DATABASE : RECOVERY_DATABASE,
-    );
+    const name = this.isOpen ? REPLACEMENT_DATABASE : RECOVERY_DATABASE;
+    // An earlier rename that was killed may have left side files under this name.
+    await databases.remove(name);
+    await databases.rename(STAGED_DATABASE, name);
     this.stagedKey = null;
   }
 
