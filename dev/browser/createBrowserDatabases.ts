@@ -4,16 +4,18 @@ import type {
   FilePort,
   SqlConnection,
 } from '../../src/device/ports';
-import {
-  rejectUnlessUnreadable,
-  toRawKey,
-} from '../../src/device/sqlcipherFiles';
+import { rejectUnlessUnreadable } from '../../src/device/sqlcipherFiles';
 import { createId } from '../../src/utils/ids';
 import type { DatabaseWorkerApi } from './databaseWorker';
 
 interface BrowserConnection extends SqlConnection {
   path: string;
   rawKey: string;
+}
+
+/** This engine would take SQLCipher's `x'…'` form for a passphrase, and derive a key from it. */
+function toRawKey(hexKey: string): string {
+  return `raw:${hexKey}`;
 }
 
 /** SQLite in a worker on OPFS, in SQLCipher's file format. */
