@@ -1,5 +1,7 @@
+import { toQuantityText } from '../../src/rules/fields';
 import * as log from '../../src/services/care/logCommands';
 import * as plans from '../../src/services/care/planCommands';
+import { adjustStock } from '../../src/services/inventory/commands';
 import { WEEKDAYS } from '../../src/utils/dates';
 import { createId } from '../../src/utils/ids';
 import { defineSample, defineSampleOnRecord } from './CommandSample';
@@ -45,9 +47,24 @@ async function resetFeeding(
   return { kind: 'feeding', id };
 }
 
-const completeRound = defineSample(log.completeRound, (reserve) =>
-  reserve.saveCommand(log.undoRound, reserve.round),
-);
+/** Restocks what the round needs, so that repeated runs raise no low-stock alert. */
+const completeRound = defineSample(log.completeRound, async (reserve) => {
+  const { round } = reserve;
+  await reserve.saveCommand(log.undoRound, round);
+  const totals = await reserve.runRepoJob((repo) =>
+    repo.feedingLogs.listRoundTotals(round),
+  );
+  for (const { itemId, pendingQty } of totals) {
+    await reserve.saveCommand(adjustStock, {
+      itemId,
+      direction: 'add',
+      qty: toQuantityText(pendingQty),
+      reason: 'restock',
+      note: '',
+    });
+  }
+  return round;
+});
 
 export const CARE_COMMAND_SAMPLES = {
   completeOccurrence: defineSample(log.completeOccurrence, resetFeeding),

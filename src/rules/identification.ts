@@ -54,19 +54,34 @@ function getSeekDecade(birthYear: number | null): string | undefined {
     : SEEK_VALUES.decade[Math.max(0, Math.floor((birthYear - 1960) / 10))];
 }
 
-/** A stored code is canonical, so each of a reserve's thousands is read without validation. */
+/**
+ * A stored code has the layout of `B80T11E7080-3040X00S000`, so each of a
+ * reserve's thousands is read by index and without validation.
+ */
 function readStoredCode(code: string): SeekMarks {
-  const values = [code.slice(0, 1), code.slice(1, 3)].concat(
-    code.slice(3).match(/[\d_]/g) ?? [],
-  );
-  const marks: SeekMarks = {};
-  SEEK_ATTRIBUTES.forEach((attribute, index) => {
-    const value = values[index];
-    if (value && value[0] !== '_') {
-      marks[attribute] = value;
-    }
-  });
-  return marks;
+  const readValue = (index: number, length = 1): string | undefined =>
+    code === '' || code[index] === '_'
+      ? undefined
+      : code.slice(index, index + length);
+  return {
+    sex: readValue(0),
+    decade: readValue(1, 2),
+    rightTusk: readValue(4),
+    leftTusk: readValue(5),
+    rightTear: readValue(7),
+    rightHole: readValue(8),
+    rightSecondTear: readValue(9),
+    rightSecondHole: readValue(10),
+    leftTear: readValue(12),
+    leftHole: readValue(13),
+    leftSecondTear: readValue(14),
+    leftSecondHole: readValue(15),
+    rightExtreme: readValue(17),
+    leftExtreme: readValue(18),
+    rightSpecial: readValue(20),
+    leftSpecial: readValue(21),
+    bodySpecial: readValue(22),
+  };
 }
 
 /** The profile's sex and birth year take precedence over those in the code. */

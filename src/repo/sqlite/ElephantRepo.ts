@@ -160,7 +160,7 @@ export class ElephantRepo extends Table<Elephant> {
   /** What the identifier ranks: one narrow row per active elephant. */
   listIdentityRecords(): Promise<IdentityRecord[]> {
     return this.db.selectAll(sql`
-      SELECT id, sex, birthYear, seekCode FROM elephant WHERE ${IS_ACTIVE}`);
+      SELECT id, sex, birthYear, seekCode FROM elephant NOT INDEXED WHERE ${IS_ACTIVE}`);
   }
 
   listHerdNames(): Promise<string[]> {
