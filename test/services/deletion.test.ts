@@ -242,6 +242,7 @@ describe('a deleted fence section', () => {
 
 test.each([
   ['schedule', () => reserve.saveConfirmed(deleteFeedingSchedule, schedule)],
+  ['item', () => reserve.saveConfirmed(deleteItem, hay)],
 ])(
   'a feeding that was due when its %s was deleted raises no alert',
   async (_, deleteRecord) => {

@@ -161,6 +161,20 @@ describe('editing a schedule', () => {
     expect(listDueTimes(reserve)).toEqual(['01-04 07:00', '01-05 09:00']);
   });
 
+  test('to move a fed time does not mistake an omitted time for the new one', async () => {
+    await reserve.openAt(START_DATE, '10:00');
+    const { schedule } = await addFedElephant(
+      reserve,
+      { times: ['07:00', '12:00'] },
+      { answers: { passedTimes: 'next' } },
+    );
+    await markDone(reserve, toOccurrenceKey(schedule, '12:00'));
+
+    await editRecord(reserve, schedule, { times: ['07:00', '18:00'] });
+
+    expect(listDueTimes(reserve)).toEqual(['01-04 12:00']);
+  });
+
   test('to move a time that was fed early takes effect today after an undo', async () => {
     const { schedule } = await addFedElephant(reserve);
     await markDone(reserve, toOccurrenceKey(schedule));

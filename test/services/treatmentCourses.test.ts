@@ -9,7 +9,7 @@ import {
   toOccurrenceKey,
 } from '../support/care';
 import { START_DATE } from '../support/createTestDevice';
-import { getStock } from '../support/queries';
+import { getStock, listAlerts } from '../support/queries';
 import {
   addCourse,
   addElephant,
@@ -92,6 +92,16 @@ test('new times keep the dose that was carried over to the last day', async () =
     '01-05 21:00',
     '01-06 09:00',
   ]);
+});
+
+test('a dose that was due when its course was stopped raises no alert', async () => {
+  const course = await startCourse();
+  await reserve.openAt(START_DATE, '08:30');
+
+  await reserve.saveConfirmed(stopTreatmentCourse, course);
+  await reserve.openAt(START_DATE, '10:00');
+
+  expect(await listAlerts(reserve, 'overdue_dose')).toEqual([]);
 });
 
 test('extending a course adds doses', async () => {
