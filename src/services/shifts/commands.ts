@@ -11,6 +11,7 @@ import {
 } from '../../rules/shifts';
 import type { Interval } from '../../types/common';
 import type { Shift } from '../../types/staff';
+import { listUnique } from '../../utils/collections';
 import { addDays, getWeekPeriod, toInterval } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import { joinDetails } from '../../utils/text';
@@ -90,7 +91,10 @@ async function addShifts(
   }
   const { accepted, clashes } = partitionByClash(
     candidates,
-    await repo.shifts.listOverlapping(getEnclosingInterval(candidates)),
+    await repo.shifts.listOverlapping(
+      getEnclosingInterval(candidates),
+      listUnique(candidates.map(({ staffId }) => staffId)),
+    ),
   );
   if (clashes.length > 0) {
     const list = formatList(
