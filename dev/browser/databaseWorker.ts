@@ -66,6 +66,40 @@ function openBytes(bytes: Uint8Array, passphrase: string): Database {
   return database;
 }
 
+/** `statements` run on the copy, which is attached as `backup`. */
+function decryptBytes(
+  bytes: Uint8Array,
+  key: string,
+  statements: readonly string[] = [],
+): Uint8Array {
+  runAndClose(openBytes(bytes, key), (database) =>
+    setKey(database, 'rekey', ''),
+  );
+  return runAndClose(new sqlite.oo1.DB(':memory:'), (database) => {
+    database.exec(
+      [
+        `ATTACH '${TRANSFER_PATH}' AS backup`,
+        ...statements,
+        'VACUUM backup',
+      ].join(';'),
+    );
+    return sqlite.capi.sqlite3_js_db_export(database, 'backup');
+  });
+}
+
+/** One write, because a private window's OPFS copies a whole file each time it grows. */
+async function storeInPool(
+  plainBytes: Uint8Array,
+  path: string,
+  key: string,
+): Promise<void> {
+  await pool.importDb(path, plainBytes);
+  runAndClose(openInPool(path, ''), (database) => {
+    database.exec('PRAGMA journal_mode = MEMORY');
+    setKey(database, 'rekey', key);
+  });
+}
+
 function getConnection(name: string): Database {
   const connection = connections.get(name);
   if (!connection) {
@@ -117,16 +151,13 @@ const api = {
     passphrase: string,
     finalStatements: readonly string[],
   ): Promise<Uint8Array> {
-    const source = getConnection(path);
-    api.remove(TRANSFER_PATH);
     try {
-      source.exec(
-        `VACUUM INTO '${TRANSFER_PATH}'; ATTACH '${TRANSFER_PATH}' AS backup`,
+      const plainBytes = decryptBytes(
+        await pool.exportFile(path),
+        key,
+        finalStatements,
       );
-      source.exec([...finalStatements, 'DETACH backup'].join(';'));
-      runAndClose(openInPool(TRANSFER_PATH, key), (copy) =>
-        setKey(copy, 'rekey', passphrase),
-      );
+      await storeInPool(plainBytes, TRANSFER_PATH, passphrase);
       return await pool.exportFile(TRANSFER_PATH);
     } finally {
       api.remove(TRANSFER_PATH);
@@ -146,14 +177,7 @@ const api = {
     path: string,
     key: string,
   ): Promise<void> {
-    const plainBytes = runAndClose(openBytes(bytes, passphrase), (database) => {
-      setKey(database, 'rekey', '');
-      return sqlite.capi.sqlite3_js_db_export(database);
-    });
-    await pool.importDb(path, plainBytes);
-    runAndClose(openInPool(path, ''), (database) =>
-      setKey(database, 'rekey', key),
-    );
+    await storeInPool(decryptBytes(bytes, passphrase), path, key);
   },
 };
 

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { usePalette } from '../hooks/useAppearance';
 import { RADIUS, SPACE } from '../theme/metrics';
 import type { StatusStyle } from '../theme/statusStyles';
+import { AlertText } from './AlertText';
 import { Icon } from './Icon';
 import { Inline } from './layout';
-import { Text } from './Text';
 
 /** A tinted message. Children are its buttons. */
 export function Banner({
@@ -26,9 +26,7 @@ export function Banner({
     >
       <Inline style={styles.message}>
         <Icon name={icon} color={text} />
-        <Text role="alert" variant="detail" isBold color={text}>
-          {message}
-        </Text>
+        <AlertText message={message} color={text} />
       </Inline>
       {children}
     </Inline>

@@ -22,8 +22,13 @@ export const Gradient = memo(function GradientFill({
   const id = useId();
   const stops = GRADIENT_STOPS[name];
   return (
-    <View aria-hidden style={styles.backdrop}>
-      <Svg width="100%" height="100%">
+    <View aria-hidden style={[styles.backdrop, { borderRadius: radius }]}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
             {stops.map((stop, index) => (
@@ -35,12 +40,17 @@ export const Gradient = memo(function GradientFill({
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" rx={radius} fill={`url(#${id})`} />
+        <Rect width={100} height={100} fill={`url(#${id})`} />
       </Svg>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  backdrop: { inset: 0, pointerEvents: 'none', position: 'absolute' },
+  backdrop: {
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    position: 'absolute',
+  },
 });

@@ -22,6 +22,7 @@ export function JobProgress({
     <Card>
       <Text isBold>{`${label} ${percent}%`}</Text>
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}

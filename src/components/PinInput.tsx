@@ -36,6 +36,7 @@ export function PinInput({
     <OtpInput
       ref={input}
       numberOfDigits={MAX_PIN_LENGTH}
+      type="numeric"
       secureTextEntry
       hideStick
       autoFocus={autoFocus}

@@ -38,7 +38,7 @@ export function Text({
     flexShrink: 1,
     fontFamily: isSlab ? TITLE_FONT : undefined,
     fontSize,
-    fontWeight: isBold ? '700' : undefined,
+    fontWeight: isBold && !isSlab ? '700' : undefined,
     lineHeight: Math.round(fontSize * 1.3),
     textAlign: isCentered ? 'center' : undefined,
   };

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { AppState } from 'react-native';
 import { t } from '../i18n';
 import { describeError } from '../services/describeError';
 import { discardDraft, saveDraft } from '../services/drafts/commands';
@@ -91,7 +92,13 @@ export function useDraft<Values extends FieldValues>(
         );
       },
     });
+    // Android pauses timers in the background, and may then kill the app.
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      () => autosaveTimer.current && autosaveDraft(),
+    );
     return () => {
+      appStateSubscription.remove();
       clearTimeout(autosaveTimer.current);
       unsubscribe();
     };

@@ -59,7 +59,7 @@ export const RootNavigator = observer(function Navigator() {
       <NativeStack.Navigator
         initialRouteName={FIRST_ROUTES[phase]}
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
         {Object.entries(SCREENS).map(([name, screen]) => (
           <NativeStack.Screen

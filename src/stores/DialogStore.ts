@@ -1,5 +1,6 @@
 import { makeAutoObservable, observableRef } from 'mobx';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { t } from '../i18n';
 import { type Confirmation, toQuestion } from '../rules/questions';
 import { describeError } from '../services/describeError';
@@ -90,6 +91,8 @@ export class DialogStore {
     title: string,
     content: DialogContent,
   ): Promise<Result | null> {
+    // A dialog that opens under the keyboard is never told to avoid it.
+    Keyboard.dismiss();
     return new Promise((resolve) => {
       this.nextId += 1;
       this.requests = [

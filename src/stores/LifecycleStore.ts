@@ -26,9 +26,8 @@ export class LifecycleStore {
     this.enterPhase('starting');
     try {
       const state = await services.storage
-        .open()
+        .open(() => session.loadActiveStaff())
         .finally(() => preferences.load());
-      await session.loadActiveStaff();
       if (state === 'ready') {
         await services.runner.runAlertPass();
       }

@@ -7,6 +7,7 @@ import { sumBy } from '../../utils/collections';
 
 /** Keeps one in a thousand visible. */
 const MIN_SEGMENT_PERCENT = 1.5;
+const GAP_PERCENT = 0.5;
 
 export interface Segment {
   tone: Tone;
@@ -36,20 +37,21 @@ export function SegmentBar({
       end += Math.max(MIN_SEGMENT_PERCENT, (value / max) * 100);
       return { tone, start, width: end - start };
     });
-  const scale = 100 / Math.max(100, end);
   return (
     <View aria-hidden style={[styles.track, { height }]}>
-      <Svg width="100%" height={height}>
+      <Svg
+        width="100%"
+        height={height}
+        viewBox={`0 0 ${Math.max(100, end) - GAP_PERCENT} 1`}
+        preserveAspectRatio="none"
+      >
         {bars.map(({ tone, start, width }) => (
           <Rect
             key={start}
-            x={`${start * scale}%`}
-            y={-2}
-            width={`${width * scale}%`}
-            height={height + 4}
+            x={start}
+            width={width - GAP_PERCENT}
+            height={1}
             fill={palette.marks[tone]}
-            stroke={palette.surface}
-            strokeWidth={1.5}
           />
         ))}
       </Svg>

@@ -9,6 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/useAppearance';
 import { SPACE } from '../../theme/metrics';
+import { AlertText } from '../AlertText';
 import { Text } from '../Text';
 import type { FieldLabelProps } from './useField';
 
@@ -44,11 +45,7 @@ export function FieldFrame({
         )}
       </Text>
       {children}
-      {hasError && (
-        <Text role="alert" variant="detail" isBold color={palette.dangerText}>
-          {error}
-        </Text>
-      )}
+      {hasError && <AlertText message={error} color={palette.dangerText} />}
     </View>
   );
 }

@@ -20,15 +20,17 @@ export function PageFrame({
 }: PropsWithChildren<Props>): ReactElement {
   const styles = useStyles();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <View style={styles.page}>
       <Gradient name="page" />
       <SafeAreaView style={layoutStyles.fill}>
-        {header}
-        <View style={layoutStyles.fill}>{children}</View>
-        <NoticeBar />
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+          {header}
+          <View style={layoutStyles.fill}>{children}</View>
+          <NoticeBar />
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        </KeyboardAvoidingView>
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
