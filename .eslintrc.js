@@ -26,6 +26,14 @@ module.exports = {
   },
   rules: {
     'no-void': ['error', { allowAsStatement: true }],
+    'no-restricted-imports': [
+      'error',
+      {
+        name: 'react',
+        importNames: ['useEffectEvent'],
+        message: 'It is stale inside memo components. Use useLatestCallback.',
+      },
+    ],
     'import/no-duplicates': 'error',
     'import/order': [
       'error',

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { AppState } from 'react-native';
 import { t } from '../i18n';
@@ -9,6 +9,7 @@ import { findDraft } from '../services/drafts/queries';
 import { createId } from '../utils/ids';
 import type { AppForm } from './useAppForm';
 import { useActor, useAppStores } from './useAppStores';
+import { useLatestCallback } from './useLatestCallback';
 
 const AUTOSAVE_DELAY_MS = 800;
 
@@ -58,9 +59,9 @@ export function useDraft<Values extends FieldValues>(
     void commands.run(discardDraft, { id });
   }
 
-  const autosaveDraft = useEffectEvent(() => isSaved.current || save());
+  const autosaveDraft = useLatestCallback(() => isSaved.current || save());
 
-  const resumeDraft = useEffectEvent(async () => {
+  const resumeDraft = useLatestCallback(async () => {
     const { value: draft } = await services.runner.runQuery(actor, (context) =>
       findDraft(context, id),
     );
@@ -76,7 +77,7 @@ export function useDraft<Values extends FieldValues>(
     if (resumedId) {
       resumeDraft().catch((error: unknown) => dialogs.showError(error));
     }
-  }, [dialogs, resumedId]);
+  }, [dialogs, resumeDraft, resumedId]);
 
   useEffect(() => {
     if (!isAutosaved) {
@@ -102,7 +103,7 @@ export function useDraft<Values extends FieldValues>(
       clearTimeout(autosaveTimer.current);
       unsubscribe();
     };
-  }, [isAutosaved, subscribe]);
+  }, [autosaveDraft, isAutosaved, subscribe]);
 
   return { isStored, save, discard };
 }

@@ -1,16 +1,11 @@
 import { when } from 'mobx';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useState,
-} from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { t } from '../i18n';
 import type { QueryContext } from '../services/command';
 import { describeError } from '../services/describeError';
 import type { ReadDependencies } from '../stores/ChangeStore';
 import { useActor, useAppStores } from './useAppStores';
+import { useLatestCallback } from './useLatestCallback';
 
 /** False under a screen that another covers. Its queries wait until it shows again. */
 export const ScreenVisibilityContext = createContext(true);
@@ -40,7 +35,7 @@ export function useLiveRead<Value>(
   const [snapshot, setSnapshot] = useState<Snapshot<Value>>();
   const key = JSON.stringify([readKey, actor, retryCount]);
 
-  const takeSnapshot = useEffectEvent(async (): Promise<Snapshot<Value>> => {
+  const takeSnapshot = useLatestCallback(async (): Promise<Snapshot<Value>> => {
     const { revision } = changes;
     try {
       let readsClock = false;
@@ -89,7 +84,7 @@ export function useLiveRead<Value>(
       isCurrent = false;
       stopWaiting();
     };
-  }, [changes, isVisible, key, snapshot]);
+  }, [changes, isVisible, key, snapshot, takeSnapshot]);
 
   return {
     data: snapshot?.data,
