@@ -1,12 +1,11 @@
 import type {
-  CarePlan,
   Occurrence,
   OccurrenceRow,
   RoundItemTotal,
   RoundKey,
   RoundSummary,
 } from '../../types/care';
-import type { LocalDate, Page, PageRequest, Period } from '../../types/common';
+import type { Page, PageRequest, Period } from '../../types/common';
 import { OccurrenceGenerator, type PlanSource } from './OccurrenceGenerator';
 import { selectName, type Sql, sql } from './sql';
 import type { SqlExecutor } from './SqlExecutor';
@@ -132,10 +131,5 @@ export class OccurrenceTable<Row extends Occurrence> extends Table<Row> {
       },
       request,
     );
-  }
-
-  listByPlan({ id, elephantId }: CarePlan, date: LocalDate): Promise<Row[]> {
-    return this.listWhere(sql`elephantId = ${elephantId} AND scheduleId = ${id}
-      AND id BETWEEN ${`${date}T00`} AND ${`${date}T24`}`);
   }
 }
