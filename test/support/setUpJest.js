@@ -1,4 +1,5 @@
 // Each of these is the library's own set-up for Jest.
+require('@shopify/flash-list/jestSetup');
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
