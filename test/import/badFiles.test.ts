@@ -136,6 +136,15 @@ test.each([
   expect(listMissingColumns(request)).toEqual([label]);
 });
 
+test('headings with unreadable characters are reported', async () => {
+  const request = await buildRequest(
+    reserve,
+    Buffer.from('Name\nAmaroo', 'utf16le'),
+  );
+
+  expect(findSheetProblem(request)).toContain(SAVE_AS_UTF8);
+});
+
 test('a header without rows is reported', async () => {
   expect(findSheetProblem(await buildRequest(reserve, 'Name,Tag\n'))).toBe(
     'There are no rows under the headings.',
@@ -148,6 +157,12 @@ test.each([
     'E1,Big,Tom',
     '',
     'more cells than there are headings',
+  ],
+  [
+    'an overlong cell',
+    `E1,${'x'.repeat(10_001)}`,
+    'Name',
+    'more than 10000 characters',
   ],
   ['a formula error', 'E1,#REF!', 'Name', 'spreadsheet error #REF!'],
   ['a replacement character', 'E1,Zo\ufffd', 'Name', 'unreadable characters'],

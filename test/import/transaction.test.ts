@@ -124,6 +124,19 @@ test('a record that is added after the file is read is not duplicated', async ()
   });
 });
 
+test('changes to all three life statuses take at most 20 statements', async () => {
+  await importFile(reserve, ['Tag,Status', 'E1,alive', 'E2,dead', 'E3,moved']);
+
+  expect(
+    await countImportStatements([
+      'Tag,Status',
+      'E1,dead',
+      'E2,moved',
+      'E3,alive',
+    ]),
+  ).toBeLessThanOrEqual(20);
+});
+
 describe.each(LISTS)('%s', (_, header, buildLine) => {
   const buildFile = (rowCount, version) =>
     buildLines(header, rowCount, (index) => buildLine(index, version));

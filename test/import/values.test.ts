@@ -37,7 +37,7 @@ test.each([
   expect(await importElephant('Sex', cell)).toMatchObject({ sex });
 });
 
-test.each(['NA', 'n/a', '-', '?', 'Unknown'])(
+test.each(['NA', 'n/a', 'NaN', '-', '?', 'Unknown'])(
   '%s is an unknown value',
   async (cell) => {
     expect(await importElephant('Herd;YOB', `${cell};${cell}`)).toMatchObject({

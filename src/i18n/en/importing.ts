@@ -16,7 +16,7 @@ export const importing = {
   },
   otherList: 'These headings fit {{list}} better.',
   templates: 'No list yet?',
-  templatesHint: 'Start from a template. Your own headings work too.',
+  templatesHint: 'Fill in a template, then import it here.',
   template: '{{list}} template',
   templateContents: 'A CSV file to fill in, with these headings: {{headings}}.',
   templateReady: 'Template ready: {{name}}',
@@ -101,6 +101,7 @@ export const importing = {
   },
   reasons: {
     blank: 'Cannot be blank',
+    tooLong: 'The cell holds more than {{maxLength}} characters',
     notChoice: '“{{text}}” is not one of: {{labels}}',
     notNumber: '“{{text}}” is not a number, such as 12 or 2.5',
     notDate: '“{{text}}” is not a real date, such as 2027-03-31',

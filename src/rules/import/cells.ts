@@ -16,11 +16,19 @@ export function getExactText(cell: Cell | undefined): string {
 /** Returns an empty string for a blank cell and for markers such as `NA`. */
 export function getKnownText(cell: Cell | undefined): string {
   const text = getExactText(cell).replace(INVISIBLE_PATTERN, '').trim();
-  return UNKNOWN_PATTERN.test(text) ? '' : text.normalize('NFC');
+  // `NaN` is case-sensitive, because "Nan" is a name.
+  return UNKNOWN_PATTERN.test(text) || text === 'NaN'
+    ? ''
+    : text.normalize('NFC');
 }
 
 export function hasContent(cell: Cell): boolean {
   return String(cell).trim() !== '';
+}
+
+/** True for the replacement character, or a control character that is not white space. */
+export function isGarbled(cell: Cell): boolean {
+  return /\ufffd|[^\s -\uffff]/.test(String(cell));
 }
 
 /** Lower-case words without accents or punctuation. */

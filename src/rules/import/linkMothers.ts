@@ -30,6 +30,11 @@ async function resolveMothers(
     idsByTag.set(normalizeIdTag(idTag), id);
     idsByName.add(normalizeText(name), id);
   });
+  // The file's name for an elephant counts even if her record is not updated.
+  await context.forEach(
+    candidates.filter((candidate) => !context.isWritable(candidate)),
+    ({ fields }) => idsByName.add(normalizeText(fields.name), fields.id),
+  );
   const unresolved: ElephantCandidate[] = [];
   await context.forEach(calves, (calf) => {
     const reference = calf.values.motherId ?? '';

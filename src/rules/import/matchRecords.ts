@@ -17,7 +17,13 @@ export interface MatchedRow<Stored> extends ImportRow {
 
 interface MatchRule {
   appliesTo(values: RowValues): boolean;
+  /** Without it, the rule considers every stored record. */
+  acceptsRecord?(record: NamedRecord): boolean;
   getKey(record: object): string;
+}
+
+function getNameKey(record: object): string {
+  return normalizeText(getFieldText(record, 'name'));
 }
 
 /** From the most certain match to the least. */
@@ -32,7 +38,14 @@ function listMatchRules(list: ImportList): MatchRule[] {
     {
       // An elephant with another tag is another elephant, whatever its name.
       appliesTo: (values) => !isAliasUnique || hasNameOnly(list, values),
-      getKey: (record) => normalizeText(getFieldText(record, 'name')),
+      getKey: getNameKey,
+    },
+    {
+      // A tag that was filled in from the name is no evidence of another elephant.
+      appliesTo: () => Boolean(isAliasUnique),
+      acceptsRecord: (record) =>
+        record.name === getFieldText(record, aliasField),
+      getKey: getNameKey,
     },
     {
       appliesTo: ({ name }) => !isAliasUnique && name === undefined,
@@ -51,7 +64,11 @@ export async function matchRecords<Stored extends NamedRecord>(
     rows.map((row): MatchedRow<Stored> => ({ ...row, existing: null })),
   );
   const unmatchedRecords = new Set(records);
-  for (const { appliesTo, getKey } of listMatchRules(context.list)) {
+  for (const {
+    appliesTo,
+    acceptsRecord = (): boolean => true,
+    getKey,
+  } of listMatchRules(context.list)) {
     const pendingRows = [...matchedRows].filter(
       ({ existing, values }) => !existing && appliesTo(values),
     );
@@ -59,8 +76,9 @@ export async function matchRecords<Stored extends NamedRecord>(
       continue;
     }
     const index = new RecordIndex<Stored>();
-    await context.forEach([...unmatchedRecords], (record) =>
-      index.add(getKey(record), record),
+    await context.forEach(
+      [...unmatchedRecords].filter(acceptsRecord),
+      (record) => index.add(getKey(record), record),
     );
     await context.forEach(pendingRows, (row) => {
       const values = fillIdentity(context.list, row.values);

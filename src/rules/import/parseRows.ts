@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
-import type { FieldErrors } from '../fields';
+import { type FieldErrors, MAX_LONG_TEXT_LENGTH } from '../fields';
 import { CellParser, type CellResult } from './CellParser';
-import { getExactText, getKnownText, hasContent } from './cells';
+import { getExactText, getKnownText, hasContent, isGarbled } from './cells';
 import { ConventionResolver } from './ConventionResolver';
 import type { PlanContext } from './PlanContext';
 import { getHeading } from './request';
@@ -16,8 +16,6 @@ import type {
 
 const UUID_PATTERN = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 const FORMULA_ERROR_PATTERN = /^#(?:REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#+)$/;
-/** The replacement character, or a control character that is not white space. */
-const GARBLED_PATTERN = /\ufffd|[^\s -\uffff]/;
 /** A long number as a spreadsheet abbreviates it, such as 9.85E+14. */
 const ABBREVIATED_NUMBER_PATTERN = /^\d(?:[.,]\d+)?E\+\d\d$/i;
 
@@ -40,10 +38,17 @@ function parseUserCell(
   if (text === '') {
     return { values: {} };
   }
+  if (text.length > MAX_LONG_TEXT_LENGTH) {
+    return {
+      error: t('importing.reasons.tooLong', {
+        maxLength: MAX_LONG_TEXT_LENGTH,
+      }),
+    };
+  }
   if (FORMULA_ERROR_PATTERN.test(text)) {
     return { error: t('importing.reasons.formulaError', { text }) };
   }
-  if (GARBLED_PATTERN.test(text)) {
+  if (isGarbled(text)) {
     return { error: t('importing.reasons.garbled') };
   }
   if (column.fieldName === 'idTag' && ABBREVIATED_NUMBER_PATTERN.test(text)) {

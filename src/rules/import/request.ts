@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
 import type { ImportListName } from '../../types/routes';
-import { getExactText, getKnownText, hasContent } from './cells';
+import { getExactText, getKnownText, hasContent, isGarbled } from './cells';
 import { findHeaderRow, matchColumns, scoreHeader } from './headings';
 import { getFieldLabel, IMPORT_LIST_NAMES, IMPORT_LISTS } from './lists';
 import type {
@@ -107,6 +107,9 @@ export function findSheetProblem({
 }: ImportRequest): string | null {
   const list = IMPORT_LISTS[listName];
   const { aliasField } = list;
+  if (sheet.rows[headerIndex]?.some(isGarbled)) {
+    return t('importing.problems.notUtf8');
+  }
   if (!mapping.some((name) => name === 'name' || name === aliasField)) {
     const column = getFieldLabel(list, 'name');
     return aliasField

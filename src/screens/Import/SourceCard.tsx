@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -67,9 +68,11 @@ export function SourceCard({
     <Card>
       <Inline>
         <Icon name="file-table-outline" />
-        <Text isBold numberOfLines={2} style={layoutStyles.fill}>
-          {file.name}
-        </Text>
+        <View style={layoutStyles.fill}>
+          <Text isBold numberOfLines={2}>
+            {file.name}
+          </Text>
+        </View>
         <Button
           label={t('importing.change')}
           accessibleName={t('importing.changeFile')}

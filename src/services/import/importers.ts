@@ -14,12 +14,12 @@ import type { PlanContext } from '../../rules/import/PlanContext';
 import type { Candidate, ImportForm } from '../../rules/import/types';
 import { validateElephants } from '../../rules/import/validateElephants';
 import type { ItemFields } from '../../rules/inventory';
-import { type Elephant, LIFE_STATUSES } from '../../types/elephants';
+import type { Elephant } from '../../types/elephants';
 import type { FenceSection } from '../../types/fences';
 import type { InventoryItem } from '../../types/inventory';
 import type { Staff } from '../../types/staff';
 import type { CommandContext } from '../command';
-import { changeLifeStatus } from '../elephants/commands';
+import { changeLifeStatuses } from '../elephants/commands';
 import { writeItems } from '../inventory/commands';
 import { endShifts } from '../staff/commands';
 import type { ImportProgress } from './ImportProgress';
@@ -61,18 +61,14 @@ export const elephantImporter: Importer<Elephant, ImportedElephant> = {
   validateRows: validateElephants,
   async writeRows(context, rows, progress) {
     const { elephants } = context.repo;
-    for (const lifeStatus of LIFE_STATUSES) {
-      const ids = rows.flatMap(({ fields, existing }) =>
-        existing &&
-        existing.lifeStatus !== lifeStatus &&
-        fields.lifeStatus === lifeStatus
-          ? fields.id
+    const statusChanges = rows.flatMap(
+      ({ existing, fields: { id, lifeStatus, deceasedOn = null } }) =>
+        existing && existing.lifeStatus !== lifeStatus
+          ? { id, lifeStatus, deceasedOn }
           : [],
-      );
-      if (ids.length > 0) {
-        // The update below writes each elephant's own `deceasedOn`.
-        await changeLifeStatus(context, ids, lifeStatus, null);
-      }
+    );
+    if (statusChanges.length > 0) {
+      await changeLifeStatuses(context, statusChanges);
     }
     // A mother may be in a later batch than her calf, so links follow all inserts.
     const newElephants = listNewFields(rows);

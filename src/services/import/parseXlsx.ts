@@ -120,7 +120,7 @@ export async function parseXlsx(
     assertWorkbook(bytes);
     const archive = await inflateArchive(bytes, progress);
     await yieldToEventLoop();
-    const sheets = await readXlsxFile(archive.buffer as ArrayBuffer);
+    const sheets = await readXlsxFile(archive);
     await progress.reportProgress(1);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
