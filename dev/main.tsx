@@ -8,7 +8,11 @@ const device = createBrowserDevice(isDemo ? 'tuskline-demo' : 'tuskline');
 const root = createRoot(document.getElementById('root') as HTMLElement);
 
 if (isDemo) {
-  await ensureDemoReserve(device, (fraction) =>
+  const databases = {
+    ...device.databases,
+    open: device.databases.openBuffered,
+  };
+  await ensureDemoReserve({ ...device, databases }, (fraction) =>
     root.render(
       <center>{`Building the demo reserve: ${Math.round(fraction * 100)}%`}</center>,
     ),

@@ -18,11 +18,16 @@ function toRawKey(hexKey: string): string {
   return `raw:${hexKey}`;
 }
 
+export interface BrowserDatabases extends DatabasePort {
+  /** For bulk loading: a new database that is written to storage only when it closes. */
+  openBuffered: DatabasePort['open'];
+}
+
 /** SQLite in a worker on OPFS, in SQLCipher's file format. */
 export function createBrowserDatabases(
   namespace: string,
   files: FilePort,
-): DatabasePort {
+): BrowserDatabases {
   const worker = wrap<DatabaseWorkerApi>(
     new Worker(new URL('./databaseWorker.ts', import.meta.url), {
       type: 'module',
@@ -61,6 +66,17 @@ export function createBrowserDatabases(
         rawKey,
         execute: (text, params = []) => worker.execute(path, text, params),
         close: () => worker.close(path),
+      };
+    },
+
+    async openBuffered(name, key) {
+      const path = await resolvePath(name);
+      await worker.openInMemory(path);
+      // SQLCipher's page size.
+      await worker.execute(path, 'PRAGMA page_size = 4096', []);
+      return {
+        execute: (text, params = []) => worker.execute(path, text, params),
+        close: () => worker.persist(path, toRawKey(key)),
       };
     },
 

@@ -1,5 +1,6 @@
 import type { Device, SettingsPort } from '../../src/device/ports';
 import { toKeystore } from '../toKeystore';
+import type { BrowserDatabases } from './createBrowserDatabases';
 import { createBrowserDatabases } from './createBrowserDatabases';
 import { createMemoryFiles } from './createMemoryFiles';
 import { browserPhotos, createBrowserDocuments } from './pickers';
@@ -16,7 +17,9 @@ function createLocalSettings(prefix: string): SettingsPort {
 }
 
 /** Each namespace has its own database, key and settings. */
-export function createBrowserDevice(namespace: string): Device {
+export function createBrowserDevice(
+  namespace: string,
+): Device & { databases: BrowserDatabases } {
   const files = createMemoryFiles();
   return {
     databases: createBrowserDatabases(namespace, files),

@@ -128,6 +128,20 @@ const api = {
     connections.set(path, openInPool(path, key));
   },
 
+  /** Opens an empty database that lives in memory until `persist`. */
+  openInMemory(path: string): void {
+    connections.set(path, new sqlite.oo1.DB(':memory:'));
+  },
+
+  async persist(path: string, key: string): Promise<void> {
+    await storeInPool(
+      sqlite.capi.sqlite3_js_db_export(getConnection(path)),
+      path,
+      key,
+    );
+    api.close(path);
+  },
+
   execute(path: string, text: string, params: readonly string[]): SqlRow[] {
     return getConnection(path).selectObjects(
       text,

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAppearance } from '../hooks/useAppearance';
 import { Input } from './Input';
-import { Inline, layoutStyles } from './layout';
+import { Stack, Inline, layoutStyles } from './layout';
 
 interface Props {
   label: string;
@@ -20,9 +21,11 @@ export function SearchBar({
   onChange,
   children,
 }: PropsWithChildren<Props>): ReactElement {
+  const { isCramped } = useAppearance();
+  const Layout = isCramped ? Stack : Inline;
   return (
-    <Inline>
-      <View style={layoutStyles.fill}>
+    <Layout gap="sm">
+      <View style={!isCramped && layoutStyles.fill}>
         <Input
           icon="magnify"
           aria-label={label}
@@ -37,6 +40,6 @@ export function SearchBar({
         />
       </View>
       {children}
-    </Inline>
+    </Layout>
   );
 }

@@ -33,7 +33,7 @@ async function markRoundFed() {
 test('an alert appears when the minute turns, without a tap', async () => {
   await advanceMinutes(reserve.device, 120);
 
-  expect(screen.getByLabelText('Alerts, 1 unread')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Alerts, unread: 1\./)).toBeOnTheScreen();
 });
 
 test('alerts are generated on return to the foreground', async () => {
@@ -90,7 +90,7 @@ test('after a jump of over 35 days, missed feedings are filled in once the date 
   await restartApp(reserve.device);
   await pressControl('The date is right');
 
-  expect(screen.getByLabelText('Alerts, 40 unread')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Alerts, unread: 40\./)).toBeOnTheScreen();
 });
 
 test('a failed read offers a retry', async () => {

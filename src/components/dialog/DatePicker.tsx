@@ -141,6 +141,11 @@ const useStyles = defineThemedStyles((palette) => ({
     justifyContent: 'center',
     minWidth: 0,
   },
-  today: { borderColor: palette.outline, borderWidth: 2 },
+  today: {
+    outlineColor: palette.outline,
+    outlineOffset: -2,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+  },
   selected: { backgroundColor: palette.band },
 }));

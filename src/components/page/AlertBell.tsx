@@ -27,9 +27,16 @@ export function AlertBell(): ReactElement {
   const { data: alert, error } = useLiveQuery(findAlertSummary);
   const count = alert?.unreadCount ?? 0;
   const badge = count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+  const detail = alert
+    ? [alert.subject, toLocalTime(alert.createdAt)].filter(Boolean).join(', ')
+    : '';
   return (
     <Touchable
-      aria-label={t('alerts.bell', { badge })}
+      aria-label={
+        alert
+          ? t('alerts.bell', { badge, message: alert.message, detail })
+          : t('alerts.quietBell')
+      }
       onPress={() => navigation.navigate('Alerts', undefined, { pop: true })}
       style={styles.bell}
     >
@@ -57,9 +64,7 @@ export function AlertBell(): ReactElement {
           )}
           {alert && (
             <Text variant="detail" isMuted numberOfLines={1}>
-              {[alert.subject, toLocalTime(alert.createdAt)]
-                .filter(Boolean)
-                .join(', ')}
+              {detail}
             </Text>
           )}
         </View>

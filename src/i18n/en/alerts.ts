@@ -59,7 +59,7 @@ export const alerts = {
     low_intake: '{{count}} elephants feeding poorly',
     weight_loss: '{{count}} elephants losing weight',
   },
-  bell: 'Alerts, {{badge}} unread',
+  bell: 'Alerts, unread: {{badge}}. {{message}}. {{detail}}',
   noneUnread: 'No unread alerts',
   andOthers: '{{subject}} and others',
   markRead: 'Mark read: {{title}}',
@@ -71,4 +71,6 @@ export const alerts = {
   empty: 'No alerts. They appear here when something needs attention.',
   markGroupRead: 'Mark these read',
   passFailed: 'Alerts may be out of date. {{reason}}',
+  quietBell: 'Alerts, no unread alerts',
+  markReadLabel: 'Mark read',
 } as const;

@@ -52,7 +52,7 @@ export const enums = {
     expired: 'Expired',
     expiring: 'Expires soon',
   },
-  direction: { add: '+ Add', remove: '− Take out' },
+  direction: { add: 'Add (+)', remove: 'Take out (−)' },
   reason: {
     restock: 'Restock',
     feeding: 'Feeding',

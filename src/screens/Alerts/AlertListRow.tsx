@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { useAppearance } from '../../hooks/useAppearance';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useActor, useAppStores, useNow } from '../../hooks/useAppStores';
 import { t } from '../../i18n';
@@ -90,6 +92,7 @@ export function AlertListRow({
   const now = useNow();
   const { id, groupId, kind, subject } = alert;
   const { icon, getDestination } = ALERT_TARGETS[kind];
+  const MarkReadButton = useAppearance().isCramped ? Button : IconButton;
   const isGroup = count > 1;
   const title = isGroup ? t(`alerts.groups.${kind}`, { count }) : alert.message;
 
@@ -115,8 +118,9 @@ export function AlertListRow({
       )}
       action={
         isUnread && (
-          <IconButton
+          <MarkReadButton
             icon="check"
+            label={t('alerts.markReadLabel')}
             accessibleName={t('alerts.markRead', { title })}
             onPress={() =>
               commands.run(markAlertsRead, isGroup ? { groupId } : { id })

@@ -113,6 +113,9 @@ export class AppDriver {
     await this.chooseFile('Choose backup file', backupPath);
     await this.getControl('Restore this backup').click({ timeout: 60_000 });
     await this.expectText('Choose a manager PIN');
+  }
+
+  async completePinSetup() {
     await this.fillFields({ 'Manager PIN': PIN, 'Confirm PIN': PIN });
     await this.tapControl('Save PIN');
     await this.expectText('Open incidents');

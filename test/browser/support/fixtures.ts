@@ -84,6 +84,7 @@ export const test = base.extend({
   fullApp: async ({ freshApp, fullBackupPath }, provide) => {
     await freshApp.openAt(FULL_RESERVE_TIME);
     await freshApp.restoreOnNewPhone(fullBackupPath);
+    await freshApp.completePinSetup();
     freshApp.tapCount = 0;
     await provide(freshApp);
   },
