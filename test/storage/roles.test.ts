@@ -54,6 +54,7 @@ const EXPECTED_ANSWERS = `
   deleteShift            no      pin     yes
   copyPreviousWeek       no      pin     yes
   repeatShift            no      pin     yes
+  importRows             no      pin     yes
   markAlertsRead         yes     pin     yes
   saveDraft              yes     yes     yes
   discardDraft           yes     yes     yes
