@@ -1,4 +1,4 @@
-import { when } from 'mobx';
+import { observable, when } from 'mobx';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { t } from '../i18n';
 import type { QueryContext } from '../services/command';
@@ -7,8 +7,11 @@ import type { ReadDependencies } from '../stores/ChangeStore';
 import { useActor, useAppStores } from './useAppStores';
 import { useLatestCallback } from './useLatestCallback';
 
-/** False under a screen that another covers. Its queries wait until it shows again. */
-export const ScreenVisibilityContext = createContext(true);
+/**
+ * False under a screen that another covers, whose queries then wait. It is an
+ * observable, so that covering a screen does not render it again.
+ */
+export const ScreenVisibilityContext = createContext(observable.box(true));
 
 export interface QueryState<Value> {
   /** Undefined until the first read. It keeps its value while a new one is read. */
@@ -67,12 +70,11 @@ export function useLiveRead<Value>(
   });
 
   useEffect(() => {
-    if (!isVisible) {
-      return undefined;
-    }
     let isCurrent = true;
     const stopWaiting = when(
-      () => snapshot?.key !== key || changes.isOutdated(snapshot),
+      () =>
+        isVisible.get() &&
+        (snapshot?.key !== key || changes.isOutdated(snapshot)),
       async () => {
         const nextSnapshot = await takeSnapshot();
         if (isCurrent) {

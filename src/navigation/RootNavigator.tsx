@@ -1,6 +1,8 @@
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { observable, runInAction } from 'mobx';
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import {
   type ComponentType,
   type PropsWithChildren,
@@ -24,8 +26,14 @@ const FIRST_ROUTES = {
 } satisfies Record<string, keyof RouteParams>;
 
 function ScreenVisibility({ children }: PropsWithChildren): ReactElement {
+  const isFocused = useIsFocused();
+  const [isVisible] = useState(() => observable.box(isFocused));
+  useEffect(
+    () => runInAction(() => isVisible.set(isFocused)),
+    [isFocused, isVisible],
+  );
   return (
-    <ScreenVisibilityContext value={useIsFocused()}>
+    <ScreenVisibilityContext value={isVisible}>
       {children}
     </ScreenVisibilityContext>
   );

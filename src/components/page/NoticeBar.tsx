@@ -12,7 +12,9 @@ const NOTICE_DURATION_MS = 8000;
 
 export const NoticeBar = observer(function CurrentNotice() {
   const { notices } = useAppStores();
-  const notice = useContext(ScreenVisibilityContext) ? notices.current : null;
+  const notice = useContext(ScreenVisibilityContext).get()
+    ? notices.current
+    : null;
 
   useEffect(() => {
     const timer =

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineThemedStyles } from '../../hooks/useAppearance';
@@ -10,7 +11,11 @@ import { Inline, layoutStyles } from '../layout';
 import { Avatar } from './Avatar';
 import { TitlePlate } from './TitlePlate';
 
-export function PageHeader({ title }: { title: string }): ReactElement {
+export const PageHeader = memo(function Header({
+  title,
+}: {
+  title: string;
+}): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { lifecycle } = useAppStores();
@@ -27,7 +32,7 @@ export function PageHeader({ title }: { title: string }): ReactElement {
       {lifecycle.phase === 'ready' && <Avatar />}
     </Inline>
   );
-}
+});
 
 const useStyles = defineThemedStyles((palette) => ({
   header: {

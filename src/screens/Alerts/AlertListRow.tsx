@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -81,7 +82,7 @@ interface Props {
   isUnread: boolean;
 }
 
-export function AlertListRow({
+export const AlertListRow = memo(function Row({
   alert,
   count = 1,
   isUnread,
@@ -142,4 +143,4 @@ export function AlertListRow({
         ))}
     </ListRow>
   );
-}
+});

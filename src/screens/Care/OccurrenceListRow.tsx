@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { StatusChip } from '../../components/Chip';
@@ -35,7 +36,7 @@ interface Props {
   doneAt?: Instant;
 }
 
-export function OccurrenceListRow({
+export const OccurrenceListRow = memo(function Row({
   kind,
   occurrence,
   title,
@@ -69,4 +70,4 @@ export function OccurrenceListRow({
       {status === 'overdue' && chip}
     </ListRow>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StatusChip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
@@ -27,7 +28,7 @@ interface Props {
   action?: ReactNode;
 }
 
-export function ElephantListRow({
+export const ElephantListRow = memo(function Row({
   elephant,
   badge = <ElephantStatusChip elephant={elephant} />,
   action,
@@ -48,4 +49,4 @@ export function ElephantListRow({
       {children}
     </ListRow>
   );
-}
+});

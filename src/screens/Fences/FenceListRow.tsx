@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Chip, StatusChip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
@@ -29,7 +30,11 @@ export function describeLastInspection(
     : t('fences.neverInspected');
 }
 
-export function FenceListRow({ fence }: { fence: FenceSection }): ReactElement {
+export const FenceListRow = memo(function Row({
+  fence,
+}: {
+  fence: FenceSection;
+}): ReactElement {
   const navigation = useAppNavigation();
   const now = useNow();
   const isInspectionDue =
@@ -66,4 +71,4 @@ export function FenceListRow({ fence }: { fence: FenceSection }): ReactElement {
       )}
     </ListRow>
   );
-}
+});

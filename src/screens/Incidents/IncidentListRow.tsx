@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StatusChip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
@@ -8,7 +9,7 @@ import { formatDateTime } from '../../i18n/format';
 import type { IncidentRow } from '../../types/incidents';
 import { joinDetails } from '../../utils/text';
 
-export function IncidentListRow({
+export const IncidentListRow = memo(function Row({
   incident,
 }: {
   incident: IncidentRow;
@@ -31,4 +32,4 @@ export function IncidentListRow({
       <StatusChip of="incidentStatus" value={incident.status} />
     </ListRow>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StatusChip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
@@ -26,7 +27,7 @@ export function listItemChips(
   );
 }
 
-export function ItemListRow({
+export const ItemListRow = memo(function Row({
   item,
   subtitle,
 }: {
@@ -45,4 +46,4 @@ export function ItemListRow({
       {chips.length > 0 && chips}
     </ListRow>
   );
-}
+});

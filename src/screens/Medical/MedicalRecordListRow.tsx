@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StatusChip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
@@ -8,7 +9,7 @@ import { formatDateTime } from '../../i18n/format';
 import type { MedicalRecordRow } from '../../types/medical';
 import { joinDetails } from '../../utils/text';
 
-export function MedicalRecordListRow({
+export const MedicalRecordListRow = memo(function Row({
   record,
   showsElephant,
 }: {
@@ -31,4 +32,4 @@ export function MedicalRecordListRow({
       onPress={() => navigation.navigate('MedicalRecord', { id: record.id })}
     />
   );
-}
+});

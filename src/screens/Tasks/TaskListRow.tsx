@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -9,7 +10,11 @@ import { joinDetails } from '../../utils/text';
 import { AdvanceTaskButton } from './AdvanceTaskButton';
 import { TaskChips } from './TaskChips';
 
-export function TaskListRow({ task }: { task: TaskRow }): ReactElement {
+export const TaskListRow = memo(function Row({
+  task,
+}: {
+  task: TaskRow;
+}): ReactElement {
   const navigation = useAppNavigation();
   const actor = useActor();
   return (
@@ -31,4 +36,4 @@ export function TaskListRow({ task }: { task: TaskRow }): ReactElement {
       <TaskChips task={task} />
     </ListRow>
   );
-}
+});
