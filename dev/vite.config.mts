@@ -1,4 +1,5 @@
 //@
+import { join } from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
@@ -41,9 +42,19 @@ function compileWorklets(): Plugin {
   };
 }
 
+/** Outside its root Vite watches single files, and loses one that git replaces. */
+function watchSource(): Plugin {
+  return {
+    name: 'watch-source',
+    configureServer({ watcher }) {
+      watcher.add(join(import.meta.dirname, '../src'));
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
-  plugins: [compileWorklets(), react()],
+  plugins: [compileWorklets(), react(), watchSource()],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),

@@ -144,7 +144,9 @@ export async function simulateVetVisit(simulation: Simulation): Promise<void> {
   await simulation.repeatEvent(1.5, () => treatIllness(simulation));
 }
 
-export async function simulateStore(simulation: Simulation): Promise<void> {
+export async function simulateStockChanges(
+  simulation: Simulation,
+): Promise<void> {
   const { repo, random, items } = simulation;
   const { rows: lowItems } = await repo.items.listPage(
     { isLow: true },

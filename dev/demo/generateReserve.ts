@@ -19,13 +19,17 @@ import {
   toInstant,
   toLocalDate,
 } from '../../src/utils/dates';
-import { simulateRound, simulateStore, simulateVetVisit } from './careEvents';
+import {
+  simulateRound,
+  simulateStockChanges,
+  simulateVetVisit,
+} from './careEvents';
 import { foundReserve } from './foundReserve';
 import { simulateFenceRound, simulatePatrol } from './patrolEvents';
 import { Random } from './Random';
 import { Simulation } from './Simulation';
 import { RESERVE_SIZES, type ReserveSize } from './sizes';
-import { planShifts, simulateOffice } from './teamEvents';
+import { planShifts, simulateManagerTasks } from './teamEvents';
 
 type DailyEvent = [
   time: LocalTime,
@@ -42,11 +46,11 @@ const ROUND_EVENTS = listIntervalTimes('06:00', 3).map(
   ],
 );
 const OTHER_EVENTS: DailyEvent[] = [
-  ['07:00', simulateOffice],
+  ['07:00', simulateManagerTasks],
   ['07:45', simulateFenceRound],
   ['10:15', simulateVetVisit],
   ['11:30', simulatePatrol],
-  ['16:00', simulateStore],
+  ['16:00', simulateStockChanges],
 ];
 const DAILY_EVENTS = [...ROUND_EVENTS, ...OTHER_EVENTS].sort(
   ([first], [second]) => first.localeCompare(second),
@@ -89,15 +93,15 @@ export async function generateReserve(
 ): Promise<void> {
   const period = getTrailingPeriod(toLocalDate(present), size.dayCount);
   const { value: simulation } = await database.write(async (repo) => {
-    const founding = new Simulation(
+    const initialState = new Simulation(
       size,
       new Random(seed),
       repo,
       toInstant(addDays(period.from, -1), '23:00'),
     );
-    await foundReserve(founding);
-    await planShifts(founding);
-    return founding;
+    await foundReserve(initialState);
+    await planShifts(initialState);
+    return initialState;
   });
   for (const dates of splitIntoChunks(
     listDates(period),

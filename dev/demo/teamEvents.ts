@@ -54,7 +54,9 @@ export async function planShifts({
   }
 }
 
-export async function simulateOffice(simulation: Simulation): Promise<void> {
+export async function simulateManagerTasks(
+  simulation: Simulation,
+): Promise<void> {
   const { repo, random, now, today } = simulation;
   const { rows: dueTasks } = await repo.tasks.listPage(
     { isOpen: true, dueBefore: addMilliseconds(now, DAY_MS) },

@@ -35,7 +35,7 @@ export const AppProviders = observer(function Providers({
       scheme,
       textScale,
       scaledWidth,
-      isCramped: scaledWidth < MIN_TWO_COLUMN_WIDTH,
+      isCompact: scaledWidth < MIN_TWO_COLUMN_WIDTH,
     }),
     [scheme, textScale, scaledWidth],
   );

@@ -2,7 +2,7 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { t } from '../i18n';
 import { PageFrame } from './page/PageFrame';
 import { ScrollBody } from './page/ScrollBody';
-import { Welcome } from './page/Welcome';
+import { SetupHeader } from './page/SetupHeader';
 import { QueryError } from './QueryError';
 
 interface State {
@@ -25,7 +25,7 @@ export class CrashBoundary extends Component<PropsWithChildren, State> {
     return (
       <PageFrame>
         <ScrollBody>
-          <Welcome
+          <SetupHeader
             title={t('errors.crashTitle')}
             message={t('errors.crashMessage')}
           />

@@ -35,7 +35,7 @@ export function ListRow({
   children,
 }: PropsWithChildren<Props>): ReactElement {
   const styles = useStyles();
-  const { isCramped } = useAppearance();
+  const { isCompact } = useAppearance();
   const content = (
     <>
       {icon && <Thumbnail icon={icon} photoUri={photoUri} />}
@@ -53,19 +53,19 @@ export function ListRow({
             {note}
           </Text>
         )}
-        {Boolean(children || (isCramped && badge)) && (
+        {Boolean(children || (isCompact && badge)) && (
           <Inline gap="xs" isWrapping style={styles.chips}>
-            {isCramped && badge}
+            {isCompact && badge}
             {children}
           </Inline>
         )}
       </View>
-      {!isCramped && badge}
+      {!isCompact && badge}
     </>
   );
-  const contentStyle = [styles.content, !isCramped && layoutStyles.fill];
+  const contentStyle = [styles.content, !isCompact && layoutStyles.fill];
   return (
-    <View style={[styles.card, !isCramped && styles.horizontal]}>
+    <View style={[styles.card, !isCompact && styles.horizontal]}>
       {onPress ? (
         <Touchable onPress={onPress} style={contentStyle}>
           {content}

@@ -21,11 +21,11 @@ export function SearchBar({
   onChange,
   children,
 }: PropsWithChildren<Props>): ReactElement {
-  const { isCramped } = useAppearance();
-  const Layout = isCramped ? Stack : Inline;
+  const { isCompact } = useAppearance();
+  const Layout = isCompact ? Stack : Inline;
   return (
     <Layout gap="sm">
-      <View style={!isCramped && layoutStyles.fill}>
+      <View style={!isCompact && layoutStyles.fill}>
         <Input
           icon="magnify"
           aria-label={label}

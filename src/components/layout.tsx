@@ -38,8 +38,8 @@ export function Inline({
 
 /** Equal columns, which stack when the text is large. */
 export function Columns({ children }: PropsWithChildren): ReactElement {
-  const { isCramped } = useAppearance();
-  if (isCramped) {
+  const { isCompact } = useAppearance();
+  if (isCompact) {
     return <Stack>{children}</Stack>;
   }
   return (

@@ -8,14 +8,14 @@ export interface Appearance {
   /** The screen's width divided by the text scale: the room that text has. */
   scaledWidth: number;
   /** True where side-by-side content no longer fits and must stack. */
-  isCramped: boolean;
+  isCompact: boolean;
 }
 
 export const AppearanceContext = createContext<Appearance>({
   scheme: 'light',
   textScale: 1,
   scaledWidth: 360,
-  isCramped: false,
+  isCompact: false,
 });
 
 export function useAppearance(): Appearance {

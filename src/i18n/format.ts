@@ -72,6 +72,11 @@ export function formatDateTime(instant: Instant, now: Instant): string {
   return `${formatRelativeDate(toLocalDate(instant), now)}, ${toLocalTime(instant)}`;
 }
 
+export function formatTimeOrDate(instant: Instant, today: LocalDate): string {
+  const date = toLocalDate(instant);
+  return date === today ? toLocalTime(instant) : formatShortDate(date);
+}
+
 export function formatInterval({ start, end }: Interval, now: Instant): string {
   const isSameDay = toLocalDate(start) === toLocalDate(end);
   return `${formatDateTime(start, now)} – ${isSameDay ? toLocalTime(end) : formatDateTime(end, now)}`;

@@ -44,7 +44,7 @@ function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
 }
 
 export const RootNavigator = observer(function Navigator() {
-  const { lifecycle, session, services, dialogs } = useAppStores();
+  const { lifecycle, session, services, dialogs, notices } = useAppStores();
   const { phase } = lifecycle;
 
   useEffect(() => {
@@ -61,6 +61,7 @@ export const RootNavigator = observer(function Navigator() {
     // A new key resets navigation when the phase or the user changes.
     <NavigationContainer
       key={`${phase}:${session.actor.id}:${session.actor.role}`}
+      onStateChange={(state) => notices.onStackDepthChanged(state?.index ?? 0)}
       documentTitle={{ enabled: false }}
     >
       {phase === 'ready' && <ClockWatcher />}

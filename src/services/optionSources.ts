@@ -74,6 +74,10 @@ export function createItemOptions(category: ItemCategory): OptionSource {
   };
 }
 
+export const ELEPHANT_OPTIONS = createElephantOptions();
+export const FOOD_OPTIONS = createItemOptions('food');
+export const MEDICINE_OPTIONS = createItemOptions('medical');
+
 export const STAFF_OPTIONS: OptionSource = {
   emptyMessage: t('staff.noneToChoose'),
   listOptions: async ({ repo }, request, search) =>

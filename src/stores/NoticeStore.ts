@@ -8,6 +8,7 @@ interface Notice {
 /** The short message that confirms an action above the footer. */
 export class NoticeStore {
   current: Notice | null = null;
+  private stackDepth = 0;
 
   constructor() {
     makeAutoObservable(this, { current: observableRef });
@@ -15,6 +16,14 @@ export class NoticeStore {
 
   show(message: string, onUndo?: Notice['onUndo']): void {
     this.current = { message, onUndo };
+  }
+
+  /** A notice follows the user back, but on a new screen its Undo would mislead. */
+  onStackDepthChanged(stackDepth: number): void {
+    if (stackDepth > this.stackDepth) {
+      this.dismiss();
+    }
+    this.stackDepth = stackDepth;
   }
 
   dismiss(): void {

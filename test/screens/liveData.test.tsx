@@ -1,7 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { DAY_MS, HOUR_MS } from '../../src/utils/dates';
-import { addElephant, addItem, addSchedule } from '../support/records';
+import { advanceTask } from '../../src/services/tasks/commands';
+import { toInstant, DAY_MS, HOUR_MS } from '../../src/utils/dates';
+import { START_DATE } from '../support/createTestDevice';
+import {
+  addStaff,
+  addTask,
+  addElephant,
+  addItem,
+  addSchedule,
+} from '../support/records';
 import { TestReserve } from '../support/TestReserve';
 import {
   advanceMinutes,
@@ -83,6 +91,28 @@ test('the notice after a round undoes it', async () => {
   await pressControl('Undo');
 
   expect(screen.getByText(/0 of 1 logged/)).toBeOnTheScreen();
+});
+
+test('an Undo notice does not follow the user to a new screen', async () => {
+  await markRoundFed();
+  await pressControl(/^Alerts,/);
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('finishing an overdue task marks its alert read', async () => {
+  const ranger = await addStaff(reserve);
+  const { id } = await addTask(reserve, {
+    assigneeId: ranger.id,
+    dueAt: toInstant(START_DATE, '05:00'),
+  });
+  await reserve.saveCommand(advanceTask, { id, fromStatus: 'open' });
+  await pressControl(/^Alerts,/);
+  await pressControl(/Sweep for snares/);
+  await pressControl('Done');
+  await enterPin();
+
+  expect(screen.getByLabelText('Alerts, no unread alerts')).toBeOnTheScreen();
 });
 
 test('after a jump of over 35 days, missed feedings are filled in once the date is confirmed', async () => {

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -38,6 +39,16 @@ export const DialogHost = observer(function CurrentDialog() {
   const dismissDialog = (): void => dialogs.close(null);
   // On iOS the native modal is still on screen when `onModalHide` fires.
   const hiddenEvent = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
+  // Unmounting means a rendering error, which the open dialog could repeat on retry.
+  useEffect(
+    () => () => {
+      dialogs.close(null);
+      dialogs.finishClosing();
+    },
+    [dialogs],
+  );
+
   return (
     <Modal
       isVisible={current !== undefined && !isClosing}
@@ -53,7 +64,7 @@ export const DialogHost = observer(function CurrentDialog() {
       {...{ [hiddenEvent]: () => dialogs.finishClosing() }}
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.centring}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View key={current?.id} style={styles.dialog}>
           <Inline style={styles.titleBar}>
             <Text
@@ -83,7 +94,7 @@ export const DialogHost = observer(function CurrentDialog() {
 const useStyles = defineThemedStyles((palette) => ({
   modal: { margin: 0 },
   backdrop: { backgroundColor: palette.scrim, flex: 1 },
-  centring: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.sm },
+  container: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.sm },
   dialog: {
     alignSelf: 'center',
     backgroundColor: palette.pageMid,

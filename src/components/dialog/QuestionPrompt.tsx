@@ -18,7 +18,7 @@ export function QuestionPrompt({ question, onAnswer }: Props): ReactElement {
   const [typedText, setTypedText] = useState('');
   const typingLabel =
     requiredText && t('common.typeToConfirm', { text: requiredText });
-  const emphasis = choices.length > 2 ? 'plain' : 'primary';
+  const emphasis = choices.length > 1 ? 'plain' : 'primary';
   return (
     <DialogBody
       footer={

@@ -6,11 +6,12 @@ import {
   usePalette,
 } from '../../hooks/useAppearance';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useAppStores';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
+import { formatTimeOrDate } from '../../i18n/format';
 import { findAlertSummary } from '../../services/alerts/queries';
 import { RADIUS, SPACE } from '../../theme/metrics';
-import { toLocalTime } from '../../utils/dates';
 import { Icon } from '../Icon';
 import { layoutStyles } from '../layout';
 import { Text } from '../Text';
@@ -22,20 +23,23 @@ const MAX_BADGE_COUNT = 99;
 export function AlertBell(): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const { isCramped } = useAppearance();
+  const { isCompact } = useAppearance();
   const navigation = useAppNavigation();
   const { data: alert, error } = useLiveQuery(findAlertSummary);
+  const today = useToday();
   const count = alert?.unreadCount ?? 0;
   const badge = count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
   const detail = alert
-    ? [alert.subject, toLocalTime(alert.createdAt)].filter(Boolean).join(', ')
+    ? [alert.subject, formatTimeOrDate(alert.createdAt, today)]
+        .filter(Boolean)
+        .join(', ')
     : '';
   return (
     <Touchable
       aria-label={
         alert
           ? t('alerts.bell', { badge, message: alert.message, detail })
-          : t('alerts.quietBell')
+          : t('alerts.bellWithoutUnread')
       }
       onPress={() => navigation.navigate('Alerts', undefined, { pop: true })}
       style={styles.bell}
@@ -50,7 +54,7 @@ export function AlertBell(): ReactElement {
           </View>
         )}
       </View>
-      {!isCramped && (
+      {!isCompact && (
         <View style={layoutStyles.fill}>
           {alert === null && (
             <Text variant="detail" isMuted>

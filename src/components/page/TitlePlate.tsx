@@ -19,12 +19,12 @@ export function TitlePlate({
 }): ReactElement {
   const styles = useStyles();
   const { onBand } = usePalette();
-  const { isCramped } = useAppearance();
+  const { isCompact } = useAppearance();
   return (
     <Inline style={[styles.plate, icon && styles.iconBalance]}>
       <Text
         role="heading"
-        variant={isCramped ? 'body' : 'title'}
+        variant={isCompact ? 'body' : 'title'}
         isSlab
         isCentered
         color={onBand}

@@ -71,6 +71,6 @@ export const alerts = {
   empty: 'No alerts. They appear here when something needs attention.',
   markGroupRead: 'Mark these read',
   passFailed: 'Alerts may be out of date. {{reason}}',
-  quietBell: 'Alerts, no unread alerts',
+  bellWithoutUnread: 'Alerts, no unread alerts',
   markReadLabel: 'Mark read',
 } as const;

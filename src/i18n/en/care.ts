@@ -66,7 +66,6 @@ export const care = {
   interval: 'Every few hours',
   firstTime: 'Starting at',
   removeTime: 'Remove {{time}}',
-  toDo: 'To do',
   finished: 'Finished',
   now: 'Now',
   earlier: 'Earlier',
@@ -85,4 +84,7 @@ export const care = {
   log: 'Feeding log',
   emptyLog: 'No feedings yet. They appear here once a schedule is added.',
   courseProgress: '{{given}} of {{total}} doses given, until {{date}}',
+  nextRound: 'Next',
+  missedRounds: 'Not logged',
+  laterRounds: 'Later today',
 } as const;

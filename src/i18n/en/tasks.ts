@@ -23,6 +23,7 @@ export const tasks = {
   startNamed: 'Start: {{title}}',
   mine: 'My tasks',
   all: 'All tasks',
-  empty: 'No open tasks – a manager adds them',
+  empty: 'No open tasks – add one',
   new: 'New task',
+  noneAssigned: 'No open tasks are assigned to you – a manager adds them',
 } as const;

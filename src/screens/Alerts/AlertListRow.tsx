@@ -93,7 +93,7 @@ export const AlertListRow = memo(function Row({
   const now = useNow();
   const { id, groupId, kind, subject } = alert;
   const { icon, getDestination } = ALERT_TARGETS[kind];
-  const MarkReadButton = useAppearance().isCramped ? Button : IconButton;
+  const MarkReadButton = useAppearance().isCompact ? Button : IconButton;
   const isGroup = count > 1;
   const title = isGroup ? t(`alerts.groups.${kind}`, { count }) : alert.message;
 

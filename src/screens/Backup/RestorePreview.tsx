@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Fact } from '../../components/Fact';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Inline, layoutStyles, Stack } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useAppStores, useNow } from '../../hooks/useAppStores';
@@ -50,7 +50,7 @@ export function RestorePreview({
 
   return (
     <Card title={reserveName}>
-      <Fact
+      <LabeledValue
         label={t('restore.createdAt')}
         value={createdAt && formatDateTime(createdAt, now)}
       />

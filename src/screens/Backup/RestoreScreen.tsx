@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Fact } from '../../components/Fact';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { Input, SECRET_INPUT_PROPS } from '../../components/Input';
 import { JobProgress } from '../../components/JobProgress';
+import { LabeledValue } from '../../components/LabeledValue';
 import { PageFrame } from '../../components/page/PageFrame';
 import { PageHeader } from '../../components/page/PageHeader';
 import { ScrollBody } from '../../components/page/ScrollBody';
@@ -93,7 +93,7 @@ export function RestoreScreen({
           isDisabled={!isIdle}
           onPress={chooseFile}
         />
-        <Fact label={t('restore.file')} value={selection?.file.name} />
+        <LabeledValue label={t('restore.file')} value={selection?.file.name} />
         {selection?.isEncrypted && inspection?.status !== 'valid' && (
           <>
             <FieldFrame label={t('backup.passphrase')} isRequired>

@@ -19,12 +19,10 @@ import {
   stopTreatmentCourse,
 } from '../../services/care/planCommands';
 import { findTreatmentCourse } from '../../services/care/queries';
-import { createItemOptions } from '../../services/optionSources';
+import { MEDICINE_OPTIONS } from '../../services/optionSources';
 import type { TreatmentCourse } from '../../types/care';
 import { createId } from '../../utils/ids';
 import { TimesField } from './TimesField';
-
-const MEDICINE_OPTIONS = createItemOptions('medical');
 
 function CourseForm({
   course,

@@ -20,15 +20,14 @@ import {
 import { findFeedingSchedule } from '../../services/care/queries';
 import {
   createElephantOptions,
-  createItemOptions,
+  FOOD_OPTIONS,
 } from '../../services/optionSources';
 import type { FeedingSchedule } from '../../types/care';
 import { WEEKDAYS } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import { TimesField } from './TimesField';
 
-const ELEPHANT_OPTIONS = createElephantOptions({ lifeStatus: 'active' });
-const FOOD_OPTIONS = createItemOptions('food');
+const ACTIVE_ELEPHANT_OPTIONS = createElephantOptions({ lifeStatus: 'active' });
 
 function FeedingScheduleForm({
   schedule,
@@ -60,7 +59,7 @@ function FeedingScheduleForm({
           label={t('elephants.title')}
           hint={t('care.manyHint')}
           isRequired
-          source={ELEPHANT_OPTIONS}
+          source={ACTIVE_ELEPHANT_OPTIONS}
         />
       )}
       <RecordField

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StatusChip } from '../../components/Chip';
-import { Fact } from '../../components/Fact';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { KeyGrid } from '../../components/KeyGrid';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Columns } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/page/Page';
@@ -118,7 +118,7 @@ function OccurrencePage({
           </>
         ) : (
           <Card>
-            <Fact
+            <LabeledValue
               label={t(`care.${kind}.doneAt`)}
               value={
                 occurrence.doneAt &&
@@ -128,7 +128,10 @@ function OccurrencePage({
                 )
               }
             />
-            <Fact label={t('common.loggedBy')} value={occurrence.byName} />
+            <LabeledValue
+              label={t('common.loggedBy')}
+              value={occurrence.byName}
+            />
             {canUndo && (
               <Button
                 icon="undo"

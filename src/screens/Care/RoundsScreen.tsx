@@ -13,11 +13,29 @@ import { useNow } from '../../hooks/useAppStores';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { formatRelativeDate } from '../../i18n/format';
+import { getRoundStatus, type OccurrenceStatus } from '../../rules/occurrences';
 import { saveFeedingSchedule } from '../../services/care/planCommands';
 import { listRounds } from '../../services/care/queries';
-import type { LocalDate } from '../../types/common';
+import type { RoundSummary } from '../../types/care';
+import type { Instant, LocalDate } from '../../types/common';
 import { addDays, toLocalDate } from '../../utils/dates';
 import { RoundListRow } from './RoundListRow';
+
+/** The next round comes first, so that missed ones never bury it. */
+function listSections(
+  rounds: readonly RoundSummary[],
+  now: Instant,
+): [title: string, rounds: RoundSummary[]][] {
+  const filterByStatus = (...statuses: OccurrenceStatus[]): RoundSummary[] =>
+    rounds.filter((round) => statuses.includes(getRoundStatus(round, now)));
+  const pending = filterByStatus('due', 'upcoming');
+  return Object.entries({
+    [t('care.nextRound')]: pending.slice(0, 1),
+    [t('care.missedRounds')]: filterByStatus('overdue'),
+    [t('care.laterRounds')]: pending.slice(1),
+    [t('care.finished')]: filterByStatus('done', 'skipped'),
+  }).filter(([, section]) => section.length > 0);
+}
 
 export function RoundsScreen({
   route,
@@ -34,23 +52,6 @@ export function RoundsScreen({
   const showDate = (nextDate: LocalDate): void =>
     setPastDate(nextDate < today ? nextDate : null);
 
-  function renderSection(
-    title: string,
-    isPending: boolean,
-  ): ReactElement | null {
-    const section = (rounds.data ?? []).filter(
-      ({ pendingCount }) => pendingCount > 0 === isPending,
-    );
-    return section.length > 0 ? (
-      <Stack gap="sm">
-        <Heading title={title} />
-        {section.map((round) => (
-          <RoundListRow key={round.id} kind={kind} round={round} />
-        ))}
-      </Stack>
-    ) : null;
-  }
-
   return (
     <Page title={t(`care.${kind}.title`)}>
       <ScrollBody>
@@ -65,8 +66,15 @@ export function RoundsScreen({
           }
         />
         <QueryError state={rounds} />
-        {renderSection(t('care.toDo'), true)}
-        {renderSection(t('care.finished'), false)}
+        {listSections(rounds.data ?? [], now).map(([title, section]) => (
+          <Stack key={title} gap="sm">
+            <Heading title={title} />
+            {section.map((round) => (
+              <RoundListRow key={round.id} kind={kind} round={round} />
+            ))}
+          </Stack>
+        ))}
+
         {rounds.data?.length === 0 && (
           <EmptyPrompt
             icon={kind === 'feeding' ? 'barley' : 'pill'}

@@ -20,7 +20,7 @@ export function DashboardHeader({
   reserveName: string;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { isCramped } = useAppearance();
+  const { isCompact } = useAppearance();
   const today = dayjs(useNow());
   return (
     <Stack gap="sm">
@@ -40,8 +40,8 @@ export function DashboardHeader({
             </Text>
           </View>
         </Inline>
-        {!isCramped && <Logo size={68} />}
-        <Inline gap="xs" style={!isCramped && styles.account}>
+        {!isCompact && <Logo size={68} />}
+        <Inline gap="xs" style={!isCompact && styles.account}>
           <IconButton
             icon="cog-outline"
             accessibleName={t('settings.title')}

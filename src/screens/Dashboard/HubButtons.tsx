@@ -25,14 +25,14 @@ const BUTTONS: Omit<HubEntry, 'hint'>[] = [
 export function HubButtons(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { isCramped } = useAppearance();
+  const { isCompact } = useAppearance();
   return (
     <Inline isWrapping>
       {BUTTONS.map(({ icon, title, destination }) => (
         <Touchable
           key={title}
           onPress={() => navigation.navigate(...destination)}
-          style={[styles.button, isCramped && styles.half]}
+          style={[styles.button, isCompact && styles.half]}
         >
           <Icon name={icon} size={28} />
           <Text variant="detail" isSlab>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { StatusChip } from '../../components/Chip';
-import { EmptyListPrompt } from '../../components/EmptyListPrompt';
+import { CommandButton } from '../../components/CommandButton';
+import { EmptyPrompt } from '../../components/EmptyPrompt';
 import { Heading } from '../../components/Heading';
 import { Inline, layoutStyles } from '../../components/layout';
 import { PagedList } from '../../components/PagedList';
@@ -44,13 +45,14 @@ export function HealthTab({ elephant, header }: ProfileTabProps): ReactElement {
         </>
       }
       empty={
-        <EmptyListPrompt
-          icon="stethoscope"
-          message={t('medical.empty')}
-          addLabel={t('medical.new')}
-          addCommand={saveMedicalRecord}
-          onAdd={openForm}
-        />
+        <EmptyPrompt icon="stethoscope" message={t('medical.empty')}>
+          <CommandButton
+            command={saveMedicalRecord}
+            icon="plus"
+            label={t('medical.new')}
+            onPress={openForm}
+          />
+        </EmptyPrompt>
       }
       renderRow={(record) => <MedicalRecordListRow record={record} />}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
-import { EmptyListPrompt } from '../../components/EmptyListPrompt';
+import { CommandButton } from '../../components/CommandButton';
+import { EmptyPrompt } from '../../components/EmptyPrompt';
 import { Heading } from '../../components/Heading';
 import { PagedList } from '../../components/PagedList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -35,13 +36,14 @@ export function IncidentsTab({
         </>
       }
       empty={
-        <EmptyListPrompt
-          icon="alert-outline"
-          message={t('incidents.noneLinked')}
-          addLabel={t('incidents.new')}
-          addCommand={saveIncident}
-          onAdd={openForm}
-        />
+        <EmptyPrompt icon="alert-outline" message={t('incidents.noneLinked')}>
+          <CommandButton
+            command={saveIncident}
+            icon="plus"
+            label={t('incidents.new')}
+            onPress={openForm}
+          />
+        </EmptyPrompt>
       }
       renderRow={(incident) => <IncidentListRow incident={incident} />}
     />

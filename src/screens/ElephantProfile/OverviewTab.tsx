@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Fact } from '../../components/Fact';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Columns } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
@@ -39,11 +39,11 @@ export function OverviewTab({
       {header}
       <Card>
         <Columns>
-          <Fact
+          <LabeledValue
             label={t('elephants.born')}
             value={birthDate ? formatDate(birthDate) : String(birthYear ?? '—')}
           />
-          <Fact
+          <LabeledValue
             label={t('sightings.lastSeen')}
             value={
               lastContactAt
@@ -52,18 +52,18 @@ export function OverviewTab({
             }
           />
         </Columns>
-        <Fact
+        <LabeledValue
           label={t('elephants.died')}
           value={deceasedOn && formatDate(deceasedOn)}
         />
-        <Fact label={t('elephants.marks')} value={elephant.marks} />
-        <Fact
+        <LabeledValue label={t('elephants.marks')} value={elephant.marks} />
+        <LabeledValue
           label={t('identify.code')}
           value={
             elephant.seekCode && formatSeekCode(toCandidate(elephant).marks)
           }
         />
-        <Fact label={t('common.notes')} value={elephant.notes} />
+        <LabeledValue label={t('common.notes')} value={elephant.notes} />
       </Card>
       <RecordActions
         id={id}

@@ -22,12 +22,10 @@ import {
 } from '../../rules/elephants';
 import { saveElephant } from '../../services/elephants/commands';
 import { findElephant } from '../../services/elephants/queries';
-import { createElephantOptions } from '../../services/optionSources';
+import { ELEPHANT_OPTIONS } from '../../services/optionSources';
 import { type Elephant, LIFE_STATUSES, SEXES } from '../../types/elephants';
 import { SeekCodeField } from '../Identify/SeekCodeField';
 import { HerdField } from './HerdField';
-
-const MOTHER_OPTIONS = createElephantOptions();
 
 function BirthYearField({
   control,
@@ -135,7 +133,7 @@ function ElephantForm({
           control={control}
           name="motherId"
           label={t('family.mother')}
-          source={MOTHER_OPTIONS}
+          source={ELEPHANT_OPTIONS}
         />
         <SeekCodeField control={control} />
       </Disclosure>

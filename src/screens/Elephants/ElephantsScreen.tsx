@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { AddButton } from '../../components/AddButton';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { FilterMenu } from '../../components/FilterMenu';
 import { Inline } from '../../components/layout';
 import { Page } from '../../components/page/Page';
@@ -24,7 +25,6 @@ import {
   SEXES,
 } from '../../types/elephants';
 import { ElephantListRow } from './ElephantListRow';
-import { NoElephantsPrompt } from './NoElephantsPrompt';
 
 export function ElephantsScreen({
   route,
@@ -93,7 +93,7 @@ export function ElephantsScreen({
             )}
           </>
         }
-        empty={<NoElephantsPrompt isFiltered={isFiltered} />}
+        empty={<EmptyListPrompt list="elephants" isFiltered={isFiltered} />}
         renderRow={(elephant) => <ElephantListRow elephant={elephant} />}
       />
     </Page>

@@ -5,7 +5,7 @@ import { TextField } from '../../components/form/TextField';
 import { KeyGrid } from '../../components/KeyGrid';
 import { useCommandForm } from '../../hooks/useAppForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useSettled } from '../../hooks/useSettled';
+import { useTapDebounce } from '../../hooks/useTapDebounce';
 import { t } from '../../i18n';
 import { saveInspection } from '../../services/fences/commands';
 import type { FenceSegment, FenceStatus } from '../../types/fences';
@@ -30,7 +30,7 @@ export function FenceRoundStep({ section, onSaved }: Props): ReactElement {
   );
   const { control, setValue, submit } = form;
   const status = useWatch({ control, name: 'status' });
-  const isSettled = useSettled(section.id);
+  const acceptsTaps = useTapDebounce(section.id);
   useDiscardGuard(form);
 
   async function selectStatus(nextStatus: FenceStatus): Promise<void> {
@@ -48,7 +48,7 @@ export function FenceRoundStep({ section, onSaved }: Props): ReactElement {
         options={FENCE_STATUS_OPTIONS}
         columnCount={2}
         value={status === 'ok' ? undefined : status}
-        isDisabled={!isSettled}
+        isDisabled={!acceptsTaps}
         onChange={selectStatus}
       />
       {status !== 'ok' && (

@@ -6,8 +6,8 @@ import { StatusChip } from '../../components/Chip';
 import { CommandButton } from '../../components/CommandButton';
 import { DeletedBanner } from '../../components/DeletedBanner';
 import { EmptyPrompt } from '../../components/EmptyPrompt';
-import { Fact } from '../../components/Fact';
 import { Heading } from '../../components/Heading';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Inline, layoutStyles } from '../../components/layout';
 import { Page } from '../../components/page/Page';
 import { RecordLoader } from '../../components/page/RecordLoader';
@@ -94,15 +94,15 @@ function FencePage({ fence }: { fence: FenceSection }): ReactElement {
                 </Text>
                 <StatusChip of="fenceStatus" value={fence.currentStatus} />
               </Inline>
-              <Fact
+              <LabeledValue
                 label={t('fences.lastInspection')}
                 value={describeLastInspection(fence, now)}
               />
-              <Fact
+              <LabeledValue
                 label={t('fences.nextInspection')}
                 value={inspectionDueAt && formatDateTime(inspectionDueAt, now)}
               />
-              <Fact label={t('common.notes')} value={fence.notes} />
+              <LabeledValue label={t('common.notes')} value={fence.notes} />
             </Card>
             {fence.deleted ? (
               <DeletedBanner />

@@ -72,13 +72,9 @@ export function FencesScreen({
         }
         empty={
           <EmptyListPrompt
-            icon="fence"
-            message={t('fences.empty')}
+            list="fences"
             isFiltered={sections.length > 0}
-            addLabel={t('fences.new')}
-            addCommand={saveFence}
-            importList="fences"
-            onAdd={openForm}
+            filteredMessage={filter.search ? undefined : t('fences.allOk')}
           />
         }
         renderRow={(fence) => <FenceListRow fence={fence} />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CommandButton } from '../../components/CommandButton';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { Page } from '../../components/page/Page';
 import { PagedList } from '../../components/PagedList';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
@@ -8,7 +9,6 @@ import { t } from '../../i18n';
 import { listElephants } from '../../services/elephants/queries';
 import { saveSighting } from '../../services/sightings/commands';
 import { ElephantListRow } from '../Elephants/ElephantListRow';
-import { NoElephantsPrompt } from '../Elephants/NoElephantsPrompt';
 import { LastSeenChip } from '../Sightings/LastSeenChip';
 
 export function HerdScreen({
@@ -30,7 +30,7 @@ export function HerdScreen({
             onPress={() => navigation.navigate('SightingForm', { herd })}
           />
         }
-        empty={<NoElephantsPrompt isFiltered />}
+        empty={<EmptyListPrompt list="elephants" isFiltered />}
         renderRow={(elephant) => (
           <ElephantListRow elephant={elephant}>
             <LastSeenChip elephant={elephant} />

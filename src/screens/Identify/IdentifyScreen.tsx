@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Fact } from '../../components/Fact';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { Heading } from '../../components/Heading';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Inline } from '../../components/layout';
 import { Page } from '../../components/page/Page';
 import { ScrollBody } from '../../components/page/ScrollBody';
@@ -22,7 +23,6 @@ import {
 } from '../../services/elephants/queries';
 import { SPACE } from '../../theme/metrics';
 import { listIds } from '../../utils/collections';
-import { NoElephantsPrompt } from '../Elephants/NoElephantsPrompt';
 import { CandidateRow } from './CandidateRow';
 import { MarksPicker } from './MarksPicker';
 
@@ -33,7 +33,7 @@ export function IdentifyScreen({
   navigation,
 }: ScreenProps<'Identify'>): ReactElement {
   const styles = useStyles();
-  const { isCramped } = useAppearance();
+  const { isCompact } = useAppearance();
   const [observation, setObservation] = useState<SeekMarks>({});
   const [shortlistSize, setShortlistSize] = useState(SHORTLIST_STEP);
   const candidates = useLiveQuery(listIdentityCandidates);
@@ -65,7 +65,7 @@ export function IdentifyScreen({
           )}
         </Heading>
         <QueryError state={candidates} />
-        {candidates.data?.length === 0 && <NoElephantsPrompt />}
+        {candidates.data?.length === 0 && <EmptyListPrompt list="elephants" />}
         {code === '' && <Text isMuted>{t('identify.prompt')}</Text>}
         {shortlist.map(({ elephant, marks }) => (
           <CandidateRow
@@ -82,22 +82,22 @@ export function IdentifyScreen({
             onPress={() => setShortlistSize(shortlistSize + SHORTLIST_STEP)}
           />
         )}
-        <Fact label={t('identify.code')} value={code} />
+        <LabeledValue label={t('identify.code')} value={code} />
       </ScrollBody>
-      {/* The leaders stay in view while the drawing is being tapped. */}
+      {/* The top matches stay in view while the drawing is being tapped. */}
       {shortlist.length > 0 && (
         <Inline
           role="group"
           aria-label={t('identify.shortlist')}
-          style={styles.leaders}
+          style={styles.topMatches}
         >
           {shortlist
-            .slice(0, isCramped ? 1 : PINNED_COUNT)
+            .slice(0, isCompact ? 1 : PINNED_COUNT)
             .map(({ elephant: { id, name, photoUri } }, index) => (
               <Touchable
                 key={id}
                 onPress={() => navigation.push('ElephantProfile', { id })}
-                style={styles.leader}
+                style={styles.topMatch}
               >
                 <Thumbnail icon="elephant" photoUri={photoUri} size={36} />
                 <Text
@@ -114,13 +114,13 @@ export function IdentifyScreen({
 }
 
 const useStyles = defineThemedStyles((palette) => ({
-  leaders: {
+  topMatches: {
     backgroundColor: palette.surface,
     borderTopColor: palette.hairline,
     borderTopWidth: 1,
     paddingHorizontal: SPACE.lg,
   },
-  leader: {
+  topMatch: {
     alignItems: 'center',
     flex: 1,
     flexDirection: 'row',

@@ -22,7 +22,7 @@ export function PreviewCounts({
   preview: ImportPreview;
 }): ReactElement {
   const { tones } = usePalette();
-  const { isCramped } = useAppearance();
+  const { isCompact } = useAppearance();
   return (
     <Inline gap="xs" isWrapping>
       {COUNT_STYLES.map(({ key, tone, icon }) => {
@@ -37,7 +37,7 @@ export function PreviewCounts({
             aria-label={`${label}: ${count}`}
             style={[
               styles.count,
-              isCramped && styles.halfWidth,
+              isCompact && styles.halfWidth,
               { backgroundColor: fill },
             ]}
           >

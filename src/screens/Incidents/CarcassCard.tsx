@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { CommandButton } from '../../components/CommandButton';
-import { Fact } from '../../components/Fact';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Columns } from '../../components/layout';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
@@ -16,40 +16,40 @@ import type { Carcass } from '../../types/incidents';
 import { toLocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 
-function CarcassFacts({ carcass }: { carcass: Carcass }): ReactElement {
+function CarcassDetails({ carcass }: { carcass: Carcass }): ReactElement {
   return (
     <>
       <Columns>
-        <Fact
+        <LabeledValue
           label={t('carcasses.foundOn')}
           value={joinDetails(formatDate(carcass.foundOn), carcass.location)}
         />
-        <Fact
+        <LabeledValue
           label={t('carcasses.decay')}
           value={getEnumLabel('decay', carcass.decay)}
         />
       </Columns>
       <Columns>
-        <Fact
+        <LabeledValue
           label={t('elephants.sex')}
           value={getEnumLabel('sex', carcass.sex)}
         />
-        <Fact
+        <LabeledValue
           label={t('carcasses.ageClass')}
           value={getEnumLabel('ageClass', carcass.ageClass)}
         />
       </Columns>
       <Columns>
-        <Fact
+        <LabeledValue
           label={t('carcasses.deathType')}
           value={getEnumLabel('deathType', carcass.deathType)}
         />
-        <Fact
+        <LabeledValue
           label={t('carcasses.ivory')}
           value={getEnumLabel('ivory', carcass.ivory)}
         />
       </Columns>
-      <Fact label={t('carcasses.cause')} value={carcass.cause} />
+      <LabeledValue label={t('carcasses.cause')} value={carcass.cause} />
     </>
   );
 }
@@ -67,7 +67,7 @@ export function CarcassCard({
     <Card title={t('carcasses.title')}>
       {carcass ? (
         <>
-          <CarcassFacts carcass={carcass} />
+          <CarcassDetails carcass={carcass} />
           <CommandButton
             command={deleteCarcass}
             icon="pencil-outline"

@@ -15,7 +15,7 @@ import {
   findIncident,
   type IncidentDetail,
 } from '../../services/incidents/queries';
-import { createElephantOptions } from '../../services/optionSources';
+import { ELEPHANT_OPTIONS } from '../../services/optionSources';
 import { SEXES } from '../../types/elephants';
 import {
   AGE_CLASSES,
@@ -24,8 +24,6 @@ import {
   IVORY_STATUSES,
 } from '../../types/incidents';
 import { toLocalDate } from '../../utils/dates';
-
-const ELEPHANT_OPTIONS = createElephantOptions();
 
 function CarcassForm({
   incident: { id, carcass, elephant, occurredAt, location },

@@ -18,18 +18,13 @@ import { t } from '../../i18n';
 import { MAX_INCIDENT_PHOTOS } from '../../rules/incidents';
 import { saveIncident } from '../../services/incidents/commands';
 import { findIncident } from '../../services/incidents/queries';
-import {
-  createElephantOptions,
-  FENCE_OPTIONS,
-} from '../../services/optionSources';
+import { ELEPHANT_OPTIONS, FENCE_OPTIONS } from '../../services/optionSources';
 import {
   type Incident,
   INCIDENT_TYPES,
   SEVERITIES,
 } from '../../types/incidents';
 import { createId } from '../../utils/ids';
-
-const ELEPHANT_OPTIONS = createElephantOptions();
 
 function IncidentForm({
   incident,

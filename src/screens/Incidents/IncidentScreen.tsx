@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StatusChip } from '../../components/Chip';
-import { Fact } from '../../components/Fact';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Inline, layoutStyles } from '../../components/layout';
 import { Page } from '../../components/page/Page';
 import { RecordLoader } from '../../components/page/RecordLoader';
@@ -55,14 +55,23 @@ function IncidentPage({
             <StatusChip of="severity" value={incident.severity} />
             <StatusChip of="incidentStatus" value={incident.status} />
           </Inline>
-          <Fact
+          <LabeledValue
             label={t('common.dateTime')}
             value={formatDateTime(incident.occurredAt, now)}
           />
-          <Fact label={t('common.location')} value={incident.location} />
-          <Fact label={t('common.description')} value={incident.description} />
-          <Fact label={t('common.loggedBy')} value={incident.reporterName} />
-          <Fact
+          <LabeledValue
+            label={t('common.location')}
+            value={incident.location}
+          />
+          <LabeledValue
+            label={t('common.description')}
+            value={incident.description}
+          />
+          <LabeledValue
+            label={t('common.loggedBy')}
+            value={incident.reporterName}
+          />
+          <LabeledValue
             label={t('incidents.resolvedAt')}
             value={resolvedAt && formatDateTime(resolvedAt, now)}
           />

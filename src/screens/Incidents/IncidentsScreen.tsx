@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AddButton } from '../../components/AddButton';
-import { EmptyListPrompt } from '../../components/EmptyListPrompt';
+import { CommandButton } from '../../components/CommandButton';
+import { EmptyPrompt } from '../../components/EmptyPrompt';
 import { Inline, layoutStyles } from '../../components/layout';
 import { Page } from '../../components/page/Page';
 import { PagedList } from '../../components/PagedList';
@@ -48,13 +49,17 @@ export function IncidentsScreen({
           </Inline>
         }
         empty={
-          <EmptyListPrompt
+          <EmptyPrompt
             icon="alert-outline"
             message={isOpen ? t('incidents.noneOpen') : t('incidents.empty')}
-            addLabel={t('incidents.new')}
-            addCommand={saveIncident}
-            onAdd={openForm}
-          />
+          >
+            <CommandButton
+              command={saveIncident}
+              icon="plus"
+              label={t('incidents.new')}
+              onPress={openForm}
+            />
+          </EmptyPrompt>
         }
         renderRow={(incident) => <IncidentListRow incident={incident} />}
       />

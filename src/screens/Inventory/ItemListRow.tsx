@@ -8,7 +8,7 @@ import { formatQuantity } from '../../i18n/format';
 import { getExpiryWarning, isLowStock } from '../../rules/inventory';
 import type { LocalDate } from '../../types/common';
 import type { InventoryItem } from '../../types/inventory';
-import { Figure } from './Figure';
+import { QuantityText } from './QuantityText';
 
 export function listItemChips(
   item: InventoryItem,
@@ -40,7 +40,7 @@ export const ItemListRow = memo(function Row({
     <ListRow
       title={item.name}
       subtitle={subtitle}
-      badge={<Figure text={formatQuantity(item.qty, item.unit)} />}
+      badge={<QuantityText text={formatQuantity(item.qty, item.unit)} />}
       onPress={() => navigation.navigate('Item', { id: item.id })}
     >
       {chips.length > 0 && chips}

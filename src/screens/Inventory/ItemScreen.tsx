@@ -3,8 +3,8 @@ import { Card } from '../../components/Card';
 import { CommandButton } from '../../components/CommandButton';
 import { DeletedBanner } from '../../components/DeletedBanner';
 import { EmptyPrompt } from '../../components/EmptyPrompt';
-import { Fact } from '../../components/Fact';
 import { Heading } from '../../components/Heading';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Columns, Inline, layoutStyles } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/page/Page';
@@ -25,8 +25,8 @@ import { adjustStock, deleteItem } from '../../services/inventory/commands';
 import { findItem, listStockMovements } from '../../services/inventory/queries';
 import type { InventoryItem, StockMovementRow } from '../../types/inventory';
 import { joinDetails } from '../../utils/text';
-import { Figure } from './Figure';
 import { listItemChips } from './ItemListRow';
+import { QuantityText } from './QuantityText';
 
 function MovementListRow({
   movement,
@@ -51,7 +51,7 @@ function MovementListRow({
         note,
       )}
       badge={
-        <Figure
+        <QuantityText
           text={(delta > 0 ? '+' : '−') + formatQuantity(Math.abs(delta), unit)}
         />
       }
@@ -77,16 +77,16 @@ function ItemPage({ item }: { item: InventoryItem }): ReactElement {
                 {listItemChips(item, useToday())}
               </Inline>
               <Columns>
-                <Fact
+                <LabeledValue
                   label={t('inventory.category')}
                   value={getEnumLabel('category', item.category)}
                 />
-                <Fact
+                <LabeledValue
                   label={t('inventory.reorderLevel')}
                   value={formatQuantity(item.reorderLevel, unit)}
                 />
               </Columns>
-              <Fact
+              <LabeledValue
                 label={t('inventory.expiry')}
                 value={expiry && formatDate(expiry)}
               />

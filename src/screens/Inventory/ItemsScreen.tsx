@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { CommandButton } from '../../components/CommandButton';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { FilterMenu } from '../../components/FilterMenu';
 import { Inline, layoutStyles } from '../../components/layout';
 import { Page } from '../../components/page/Page';
@@ -17,7 +18,6 @@ import { listItems } from '../../services/inventory/queries';
 import { ITEM_CATEGORIES, type ItemFilter } from '../../types/inventory';
 import { CategoryGroup } from './CategoryGroup';
 import { ItemListRow } from './ItemListRow';
-import { NoItemsPrompt } from './NoItemsPrompt';
 
 export function ItemsScreen({
   route,
@@ -81,7 +81,10 @@ export function ItemsScreen({
           </>
         }
         empty={
-          <NoItemsPrompt isFiltered={Object.values(filter).some(Boolean)} />
+          <EmptyListPrompt
+            list="items"
+            isFiltered={Object.values(filter).some(Boolean)}
+          />
         }
         renderRow={(item, previousItem) => (
           <CategoryGroup item={item} previousItem={previousItem}>

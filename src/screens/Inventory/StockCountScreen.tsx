@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { FormPage } from '../../components/form/FormPage';
 import { TextField } from '../../components/form/TextField';
 import { PagedList } from '../../components/PagedList';
@@ -16,7 +17,6 @@ import { formatQuantity } from '../../i18n/format';
 import { saveStockCount } from '../../services/inventory/commands';
 import { listItems } from '../../services/inventory/queries';
 import { CategoryGroup } from './CategoryGroup';
-import { NoItemsPrompt } from './NoItemsPrompt';
 
 export function StockCountScreen({
   navigation,
@@ -50,7 +50,7 @@ export function StockCountScreen({
             />
           </>
         }
-        empty={<NoItemsPrompt isFiltered={search !== ''} />}
+        empty={<EmptyListPrompt list="items" isFiltered={search !== ''} />}
         renderRow={(item, previousItem) => (
           <CategoryGroup item={item} previousItem={previousItem}>
             {/* The key stops a recycled row from carrying its value to another item. */}

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Chip } from '../../components/Chip';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { EmptyPrompt } from '../../components/EmptyPrompt';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { ListRow } from '../../components/ListRow';
@@ -17,9 +18,8 @@ import {
   listStockOutlook,
 } from '../../services/inventory/queries';
 import { joinDetails } from '../../utils/text';
-import { Figure } from './Figure';
 import { ItemListRow } from './ItemListRow';
-import { NoItemsPrompt } from './NoItemsPrompt';
+import { QuantityText } from './QuantityText';
 
 const TAB_OPTIONS = [
   { value: 'daysLeft', label: t('outlook.daysLeftTab') },
@@ -69,7 +69,7 @@ function DaysLeftTab({ tabs }: TabProps): ReactElement {
     <PagedList
       state={useLiveQuery(listStockOutlook, 0)}
       header={tabs}
-      empty={<NoItemsPrompt />}
+      empty={<EmptyListPrompt list="items" />}
       renderRow={(outlook) => (
         <OutlookListRow
           outlook={outlook}
@@ -136,7 +136,7 @@ function OrderTab({ tabs }: TabProps): ReactElement {
         <OutlookListRow
           outlook={outlook}
           badge={
-            <Figure
+            <QuantityText
               text={t('outlook.order', {
                 quantity: formatQuantity(outlook.orderQty, outlook.item.unit),
               })}

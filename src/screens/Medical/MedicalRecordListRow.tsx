@@ -4,6 +4,7 @@ import { StatusChip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useAppStores';
+import { t } from '../../i18n';
 import { getEnumLabel } from '../../i18n/enumLabels';
 import { formatDateTime } from '../../i18n/format';
 import type { MedicalRecordRow } from '../../types/medical';
@@ -25,6 +26,7 @@ export const MedicalRecordListRow = memo(function Row({
       )}
       subtitle={joinDetails(
         formatDateTime(record.date, useNow()),
+        record.weightKg !== null && `${record.weightKg} ${t('units.kg')}`,
         record.authorName,
       )}
       note={record.findings || record.treatment}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { StatusChip } from '../../components/Chip';
 import { CommandButton } from '../../components/CommandButton';
-import { Fact } from '../../components/Fact';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Inline } from '../../components/layout';
 import { Page } from '../../components/page/Page';
 import { RecordLoader } from '../../components/page/RecordLoader';
@@ -36,24 +36,27 @@ function MedicalRecordPage({
           <Inline>
             <StatusChip of="health" value={record.statusAfter} />
           </Inline>
-          <Fact
+          <LabeledValue
             label={t('common.date')}
             value={formatDateTime(record.date, useNow())}
           />
-          <Fact
+          <LabeledValue
             label={t('medical.weight')}
             value={weightKg !== null && `${weightKg} ${t('units.kg')}`}
           />
-          <Fact
+          <LabeledValue
             label={t('medical.bodyCondition')}
             value={
               bodyCondition !== null &&
               t('medical.score', { score: bodyCondition })
             }
           />
-          <Fact label={t('medical.findings')} value={record.findings} />
-          <Fact label={t('medical.treatment')} value={record.treatment} />
-          <Fact
+          <LabeledValue label={t('medical.findings')} value={record.findings} />
+          <LabeledValue
+            label={t('medical.treatment')}
+            value={record.treatment}
+          />
+          <LabeledValue
             label={t('medical.medicines')}
             value={formatList(
               record.medicines,
@@ -61,8 +64,11 @@ function MedicalRecordPage({
                 `${itemName}, ${formatQuantity(qty, unit)}`,
             )}
           />
-          <Fact label={t('medical.vetName')} value={record.vetName} />
-          <Fact label={t('common.loggedBy')} value={record.authorName} />
+          <LabeledValue label={t('medical.vetName')} value={record.vetName} />
+          <LabeledValue
+            label={t('common.loggedBy')}
+            value={record.authorName}
+          />
           <RecordLinks record={record} />
         </Card>
         <CommandButton

@@ -7,9 +7,7 @@ import { ItemQuantityField } from '../../components/form/ItemQuantityField';
 import { RecordField } from '../../components/form/RecordField';
 import { t } from '../../i18n';
 import type { MedicalRecordValues } from '../../rules/medical';
-import { createItemOptions } from '../../services/optionSources';
-
-const MEDICINE_OPTIONS = createItemOptions('medical');
+import { MEDICINE_OPTIONS } from '../../services/optionSources';
 
 export function MedicineFields({
   control,

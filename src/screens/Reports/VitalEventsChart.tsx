@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { BarList } from '../../components/charts/BarList';
-import { Fact } from '../../components/Fact';
+import { LabeledValue } from '../../components/LabeledValue';
 import { t } from '../../i18n';
 import { ChartCard, type ChartProps, toCountBar } from './ChartCard';
 
@@ -21,7 +21,7 @@ export function VitalEventsChart({
       isEmpty={birthCount + deathCount === 0}
     >
       <BarList title={title} rows={rows} />
-      <Fact
+      <LabeledValue
         label={t('reports.pike')}
         value={
           carcassCount > 0

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { View } from 'react-native';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { EmptyPrompt } from '../../components/EmptyPrompt';
 import { Stack } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
@@ -22,7 +23,6 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import type { LocalDate } from '../../types/common';
 import type { Shift } from '../../types/staff';
 import { getWeekday } from '../../utils/dates';
-import { NoStaffPrompt } from '../Staff/NoStaffPrompt';
 import { findRowAtOffset, type GridDay, listGridDays } from './gridLayout';
 import { RosterGridRow } from './RosterGridRow';
 
@@ -113,7 +113,7 @@ export function RosterGrid({
         state={roster}
         isGrid
         header={header}
-        empty={<NoStaffPrompt />}
+        empty={<EmptyListPrompt list="staff" />}
         renderRow={(row) => (
           <>
             <RosterGridRow row={row} days={days} onDropShift={moveShift} />

@@ -70,7 +70,14 @@ export function RosterGridRow({ row, days, onDropShift }: Props): ReactElement {
   function renderDay(day: GridDay): ReactElement {
     const { date } = day;
     const shifts = listShiftsOnDay(row, day);
-    if (shifts.length > 0 || !canEdit) {
+    if (shifts.length === 0 && !canEdit) {
+      return (
+        <View key={date} style={layoutStyles.fill}>
+          <View style={styles.emptyDay} />
+        </View>
+      );
+    }
+    if (shifts.length > 0) {
       return (
         <View key={date} style={layoutStyles.fill}>
           {shifts.map((shift, index) => renderShift(shift, index, day))}

@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStores, useNow } from '../../hooks/useAppStores';
 import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/format';
-import { saveElephant } from '../../services/elephants/commands';
+import { importRows } from '../../services/import/commands';
 import type { ReserveInfo } from '../../services/reserve/queries';
 
 export function DataSettings({
@@ -54,7 +54,7 @@ export function DataSettings({
         onPress={() => navigation.navigate('Restore')}
       />
       <CommandButton
-        command={saveElephant}
+        command={importRows}
         icon="file-import-outline"
         label={t('common.import')}
         onPress={() => navigation.navigate('Import', {})}

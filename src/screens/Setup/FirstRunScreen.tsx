@@ -4,7 +4,7 @@ import { FormBody } from '../../components/form/FormBody';
 import { NewPinFields } from '../../components/form/NewPinFields';
 import { TextField } from '../../components/form/TextField';
 import { PageFrame } from '../../components/page/PageFrame';
-import { Welcome } from '../../components/page/Welcome';
+import { SetupHeader } from '../../components/page/SetupHeader';
 import { useCommandForm } from '../../hooks/useAppForm';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
@@ -32,7 +32,7 @@ export function FirstRunScreen({
       }
     >
       <FormBody control={control}>
-        <Welcome title={t('setup.welcome')} message={t('setup.intro')} />
+        <SetupHeader title={t('setup.welcome')} message={t('setup.intro')} />
         <TextField
           control={control}
           name="name"

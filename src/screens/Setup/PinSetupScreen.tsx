@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { FormBody } from '../../components/form/FormBody';
 import { NewPinFields } from '../../components/form/NewPinFields';
 import { PageFrame } from '../../components/page/PageFrame';
-import { Welcome } from '../../components/page/Welcome';
+import { SetupHeader } from '../../components/page/SetupHeader';
 import { useCommandForm } from '../../hooks/useAppForm';
 import { useAppStores } from '../../hooks/useAppStores';
 import { t } from '../../i18n';
@@ -28,7 +28,10 @@ export function PinSetupScreen(): ReactElement {
       }
     >
       <FormBody control={control}>
-        <Welcome title={t('setup.pinTitle')} message={t('setup.pinIntro')} />
+        <SetupHeader
+          title={t('setup.pinTitle')}
+          message={t('setup.pinIntro')}
+        />
         <NewPinFields control={control} label={t('pin.title')} />
       </FormBody>
     </PageFrame>

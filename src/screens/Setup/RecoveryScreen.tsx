@@ -3,7 +3,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { PageFrame } from '../../components/page/PageFrame';
 import { ScrollBody } from '../../components/page/ScrollBody';
-import { Welcome } from '../../components/page/Welcome';
+import { SetupHeader } from '../../components/page/SetupHeader';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppStores } from '../../hooks/useAppStores';
 import { t } from '../../i18n';
@@ -15,7 +15,7 @@ export function RecoveryScreen({
   return (
     <PageFrame>
       <ScrollBody>
-        <Welcome
+        <SetupHeader
           title={t('setup.recoveryTitle')}
           message={t('setup.recoveryIntro')}
         />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { Page } from '../../components/page/Page';
 import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
@@ -6,7 +7,6 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { t } from '../../i18n';
 import { listElephantsByLastContact } from '../../services/elephants/queries';
 import { ElephantListRow } from '../Elephants/ElephantListRow';
-import { NoElephantsPrompt } from '../Elephants/NoElephantsPrompt';
 import { LastSeenChip } from './LastSeenChip';
 
 export function NotSeenScreen(): ReactElement {
@@ -16,7 +16,7 @@ export function NotSeenScreen(): ReactElement {
       <PagedList
         state={elephants}
         header={<Text isMuted>{t('sightings.notSeenIntro')}</Text>}
-        empty={<NoElephantsPrompt />}
+        empty={<EmptyListPrompt list="elephants" />}
         renderRow={(elephant) => (
           <ElephantListRow
             elephant={elephant}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { AddButton } from '../../components/AddButton';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { Page } from '../../components/page/Page';
 import { PagedList } from '../../components/PagedList';
 import { SearchBar } from '../../components/SearchBar';
@@ -8,7 +9,6 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { t } from '../../i18n';
 import { saveStaff } from '../../services/staff/commands';
 import { listStaff } from '../../services/staff/queries';
-import { NoStaffPrompt } from './NoStaffPrompt';
 import { StaffListRow } from './StaffListRow';
 
 export function StaffListScreen({
@@ -34,7 +34,7 @@ export function StaffListScreen({
             />
           </SearchBar>
         }
-        empty={<NoStaffPrompt isFiltered={search !== ''} />}
+        empty={<EmptyListPrompt list="staff" isFiltered={search !== ''} />}
         renderRow={(staff) => (
           <StaffListRow
             staff={staff}

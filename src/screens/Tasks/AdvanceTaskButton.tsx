@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { useAppStores } from '../../hooks/useAppStores';
-import { useSettled } from '../../hooks/useSettled';
+import { useTapDebounce } from '../../hooks/useTapDebounce';
 import { t } from '../../i18n';
 import { advanceTask } from '../../services/tasks/commands';
 import type { Task } from '../../types/tasks';
@@ -13,7 +13,7 @@ export function AdvanceTaskButton({
   task: Task;
 }): ReactElement {
   const { commands } = useAppStores();
-  const isSettled = useSettled(status, status);
+  const acceptsTaps = useTapDebounce(status, status);
   const isStarted = status === 'in_progress';
   return (
     <Button
@@ -24,7 +24,7 @@ export function AdvanceTaskButton({
           ? t('common.markDoneNamed', { title })
           : t('tasks.startNamed', { title })
       }
-      isDisabled={!isSettled}
+      isDisabled={!acceptsTaps}
       onPress={() => commands.run(advanceTask, { id, fromStatus: status })}
     />
   );

@@ -11,7 +11,7 @@ import { useNow } from '../../hooks/useAppStores';
 import { t } from '../../i18n';
 import { listEnumOptions } from '../../i18n/enumLabels';
 import {
-  createElephantOptions,
+  ELEPHANT_OPTIONS,
   FENCE_OPTIONS,
   STAFF_OPTIONS,
 } from '../../services/optionSources';
@@ -27,7 +27,6 @@ import {
 } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 
-const ELEPHANT_OPTIONS = createElephantOptions();
 const DEFAULT_DUE_TIME = '17:00';
 
 function getDefaultDueAt(now: Instant): Instant {

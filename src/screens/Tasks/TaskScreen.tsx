@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { CommandButton } from '../../components/CommandButton';
-import { Fact } from '../../components/Fact';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Columns, Inline } from '../../components/layout';
 import { Page } from '../../components/page/Page';
 import { RecordLoader } from '../../components/page/RecordLoader';
@@ -40,19 +40,22 @@ function TaskPage({ task }: { task: TaskRow }): ReactElement {
           <Inline gap="xs" isWrapping>
             <TaskChips task={task} />
           </Inline>
-          <Fact label={t('common.description')} value={task.description} />
-          <Fact label={t('tasks.assignee')} value={task.assigneeName} />
+          <LabeledValue
+            label={t('common.description')}
+            value={task.description}
+          />
+          <LabeledValue label={t('tasks.assignee')} value={task.assigneeName} />
           <Columns>
-            <Fact
+            <LabeledValue
               label={t('tasks.due')}
               value={formatDateTime(task.dueAt, now)}
             />
-            <Fact
+            <LabeledValue
               label={t('tasks.priority')}
               value={getEnumLabel('priority', task.priority)}
             />
           </Columns>
-          <Fact
+          <LabeledValue
             label={t('tasks.completedAt')}
             value={completedAt && formatDateTime(completedAt, now)}
           />

@@ -37,6 +37,7 @@ export function TasksScreen({
     isOpen,
     assigneeId: showsAll ? undefined : actor.id,
   });
+  const emptyMessage = showsAll ? t('tasks.empty') : t('tasks.noneAssigned');
   const openForm = (): void => navigation.navigate('TaskForm', {});
 
   async function changeScope(isAll: boolean): Promise<void> {
@@ -80,7 +81,7 @@ export function TasksScreen({
         empty={
           <EmptyPrompt
             icon="clipboard-check-outline"
-            message={isOpen ? t('tasks.empty') : t('common.noMatches')}
+            message={isOpen ? emptyMessage : t('common.noMatches')}
           >
             <CommandButton
               command={saveTask}

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { EmptyListPrompt } from '../../components/EmptyListPrompt';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/page/Page';
 import { PagedList } from '../../components/PagedList';
@@ -12,7 +13,6 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { t } from '../../i18n';
 import { listStaff } from '../../services/staff/queries';
 import { BUILT_IN_MANAGER_ID, type Staff } from '../../types/staff';
-import { NoStaffPrompt } from '../Staff/NoStaffPrompt';
 import { StaffListRow } from '../Staff/StaffListRow';
 
 export function WhosOnScreen({
@@ -69,7 +69,7 @@ export function WhosOnScreen({
             />
           </>
         }
-        empty={<NoStaffPrompt isFiltered={search !== ''} />}
+        empty={<EmptyListPrompt list="staff" isFiltered={search !== ''} />}
         renderRow={(staff) => (
           <StaffListRow
             staff={staff}

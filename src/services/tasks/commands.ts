@@ -56,6 +56,7 @@ async function finishTask(
       dueAt: nextDueAt,
     });
   }
+  await repo.alerts.markRead({ refIds: [task.id] });
   await repo.tasks.update(task.id, {
     status: 'done',
     completedAt: now,

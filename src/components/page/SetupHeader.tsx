@@ -5,7 +5,7 @@ import { Text } from '../Text';
 import { TitlePlate } from './TitlePlate';
 
 /** The head of a page that is shown before a reserve is open. */
-export function Welcome({
+export function SetupHeader({
   title,
   message,
 }: {

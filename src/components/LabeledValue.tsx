@@ -8,7 +8,7 @@ interface Props {
 }
 
 /** A labelled value. An empty one is left out. */
-export function Fact({ label, value }: Props): ReactElement | null {
+export function LabeledValue({ label, value }: Props): ReactElement | null {
   if (!value) {
     return null;
   }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 
 /** A quantity at the end of a row. */
-export function Figure({ text }: { text: string }): ReactElement {
+export function QuantityText({ text }: { text: string }): ReactElement {
   return (
     <Text isBold style={styles.figure}>
       {text}
