@@ -29,6 +29,15 @@ function isPlanned(snapshot, { scheduleId, dueDate, dueTime }) {
   return listPlannedTimes(snapshot, scheduleId, dueDate).includes(dueTime);
 }
 
+function matchesPlan(snapshot, row) {
+  const plan = snapshot.byId.get(row.scheduleId);
+  return (
+    isPlanned(snapshot, row) &&
+    row.itemId === plan.itemId &&
+    row.qty === plan.qty
+  );
+}
+
 /** What is logged or due never changes. A day that only a fast clock has reached is not yet history. */
 function assertHistoryIsKept({ before, after, name }) {
   const isHistory = ({ dueAt, dueDate, loggedAt }) =>
@@ -59,15 +68,15 @@ function assertOccurrencesFollowPlans({ before, after }) {
     ),
   );
   assertNone(
-    'An upcoming occurrence outlived its plan',
+    'An upcoming occurrence ceased to match its plan',
     after.occurrences.filter(
       (row) =>
         !row.loggedAt &&
         row.dueAt > after.now &&
         row.dueDate >= after.today &&
         row.dueDate <= after.generatedThrough &&
-        isPlanned(before, row) &&
-        !isPlanned(after, row),
+        (matchesPlan(before, row) || before.byId.get(row.id)?.loggedAt) &&
+        !matchesPlan(after, row),
     ),
   );
 }
