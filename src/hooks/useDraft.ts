@@ -94,12 +94,12 @@ export function useDraft<Values extends FieldValues>(
       },
     });
     // Android pauses timers in the background, and may then kill the app.
-    const appStateSubscription = AppState.addEventListener(
+    const appStateListener = AppState.addEventListener(
       'change',
       () => autosaveTimer.current && autosaveDraft(),
     );
     return () => {
-      appStateSubscription.remove();
+      appStateListener.remove();
       clearTimeout(autosaveTimer.current);
       unsubscribe();
     };

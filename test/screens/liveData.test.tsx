@@ -109,7 +109,7 @@ test('finishing an overdue task marks its alert read', async () => {
   await reserve.saveCommand(advanceTask, { id, fromStatus: 'open' });
   await pressControl(/^Alerts,/);
   await pressControl(/Sweep for snares/);
-  await pressControl('Done');
+  await pressControl(/^Mark done/);
   await enterPin();
 
   expect(screen.getByLabelText('Alerts, no unread alerts')).toBeOnTheScreen();
