@@ -108,7 +108,7 @@ test('finishing an overdue task marks its alert read', async () => {
   });
   await reserve.saveCommand(advanceTask, { id, fromStatus: 'open' });
   await pressControl(/^Alerts,/);
-  await pressControl(/Sweep for snares/);
+  await pressControl(/Sweep for snares ·/);
   await pressControl(/^Mark done/);
   await enterPin();
 
