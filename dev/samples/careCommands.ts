@@ -91,6 +91,10 @@ export const CARE_COMMAND_SAMPLES = {
     saveFeedingSchedule,
   ),
   saveTreatmentCourse,
+  deleteTreatmentCourse: defineSampleOnRecord(
+    plans.deleteTreatmentCourse,
+    saveTreatmentCourse,
+  ),
   stopTreatmentCourse: defineSampleOnRecord(
     plans.stopTreatmentCourse,
     saveTreatmentCourse,

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import {
+  addCourse,
   addElephant,
-  addItem,
   openProfile,
   startIncident,
 } from './support/steps';
@@ -94,29 +94,8 @@ test('a weight loss of 5% is charted and raises an alert', async ({ app }) => {
 test('a dose of a treatment course falls due on the Dashboard and enters the register', async ({
   app,
 }) => {
-  await addElephant(app);
-  await addItem(
-    app,
-    { Name: 'Amoxicillin', Unit: 'ml', Quantity: '100' },
-    'Medical',
-  );
-  await openProfile(app, 'Tembeli', 'Health');
-  await app.tapButtons(
-    'Add medical record',
-    'Save record',
-    /^Checkup/,
-    'Start a treatment course',
-  );
-  await app.pickRecord('Medicine', 'Amoxicillin');
-  await app.fillFields({ Dose: '15', Length: '3' });
-  await app.pickTime('Add time', '07:00');
-  await app.tapButtons(
-    'Save course',
-    'Home',
-    /^1 dose due/,
-    /^07:00/,
-    'Mark all given',
-  );
+  await addCourse(app);
+  await app.tapButtons('Home', /^1 dose due/, /^07:00/, 'Mark all given');
   await app.openFromHub('Care', 'Inventory');
   await app.tapControl(/^Amoxicillin/);
 

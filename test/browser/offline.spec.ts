@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import {
+  addCourse,
   addElephant,
   addFence,
   addHaySchedule,
@@ -71,6 +72,14 @@ test.describe('check 9: create, edit and delete succeed offline', () => {
     await editRecord(app, /^Hay 4 kg/, { Quantity: '3' }, 'Save schedule');
     await app.tapControl(/^Hay 3 kg/);
     await deleteRecord(app, 'No feeding schedules yet');
+  });
+
+  test('treatment course', async ({ app }) => {
+    await addCourse(app);
+    await editRecord(app, /^Amoxicillin 15 ml/, { Dose: '20' }, 'Save course');
+    await app.tapControl(/^Amoxicillin 20 ml/);
+    await deleteRecord(app, 'Current status');
+    await expect(app.getText('Amoxicillin')).toHaveCount(0);
   });
 
   test('item and stock', async ({ app }) => {

@@ -1,4 +1,8 @@
-import { stopTreatmentCourse } from '../../src/services/care/planCommands';
+import { listAlertGroups } from '../../src/services/alerts/queries';
+import {
+  deleteTreatmentCourse,
+  stopTreatmentCourse,
+} from '../../src/services/care/planCommands';
 import { listTreatmentCourses } from '../../src/services/care/queries';
 import { listStockMovements } from '../../src/services/inventory/queries';
 import { deleteMedicalRecord } from '../../src/services/medical/commands';
@@ -199,4 +203,15 @@ test('a medicine that expires during the course warns at the next dose', async (
   );
 
   expect(key).toBe('expired');
+});
+
+test('deleting a course removes its doses and their alerts', async () => {
+  const { id } = await startCourse();
+  await reserve.openAt(START_DATE, '10:00');
+  expect(await reserve.listRows(listAlertGroups, false)).toHaveLength(1);
+
+  await reserve.confirmCommand(deleteTreatmentCourse, { id });
+
+  expect(await listAllDoses()).toEqual([]);
+  expect(await reserve.listRows(listAlertGroups, false)).toEqual([]);
 });

@@ -23,6 +23,7 @@ const EXPECTED_ANSWERS = `
   deleteFeedingSchedule  no      pin     yes
   saveTreatmentCourse    no      pin     yes
   stopTreatmentCourse    no      pin     yes
+  deleteTreatmentCourse  no      pin     yes
   saveElephant           no      pin     yes
   markElephantDeceased   no      pin     yes
   deleteElephant         no      pin     yes

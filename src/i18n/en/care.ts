@@ -87,4 +87,7 @@ export const care = {
   nextRound: 'Next',
   missedRounds: 'Not logged',
   laterRounds: 'Later today',
+  deleteCourseTitle: 'Delete this course?',
+  deleteCourseMessage:
+    'Its doses and their alerts go with it. Medicine already given stays in the register and is not put back. To keep the history, stop the course instead.',
 } as const;

@@ -1,4 +1,5 @@
 import type { Alert, AlertGroupRow, AlertSummary } from '../../types/alerts';
+import type { TreatmentCourse } from '../../types/care';
 import type { Page, PageRequest, Period } from '../../types/common';
 import { AlertGenerator } from './AlertGenerator';
 import { matchDueIn } from './OccurrenceGenerator';
@@ -110,6 +111,11 @@ export class AlertRepo extends Table<Alert> {
       SELECT ${elephantId}
       UNION ALL SELECT id FROM feedingLog WHERE elephantId = ${elephantId}
       UNION ALL SELECT id FROM dose WHERE elephantId = ${elephantId})`);
+  }
+
+  removeByCourse({ id, elephantId }: TreatmentCourse): Promise<void> {
+    return this.removeWhere(sql`refId IN (
+      SELECT id FROM dose WHERE elephantId = ${elephantId} AND scheduleId = ${id})`);
   }
 
   /** Removes the alerts of the pending feedings and doses in `period`. */

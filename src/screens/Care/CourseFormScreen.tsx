@@ -6,6 +6,7 @@ import { RecordField } from '../../components/form/RecordField';
 import { TextField } from '../../components/form/TextField';
 import { Columns } from '../../components/layout';
 import { OptionalRecordLoader } from '../../components/page/RecordLoader';
+import { RecordActions } from '../../components/RecordActions';
 import { useCommandForm } from '../../hooks/useAppForm';
 import {
   type ScreenProps,
@@ -15,6 +16,7 @@ import { useAppStores } from '../../hooks/useAppStores';
 import { t } from '../../i18n';
 import { toNumberText, toQuantityText } from '../../rules/fields';
 import {
+  deleteTreatmentCourse,
   saveTreatmentCourse,
   stopTreatmentCourse,
 } from '../../services/care/planCommands';
@@ -88,12 +90,19 @@ function CourseForm({
         />
       </Columns>
       <TimesField control={control} name="times" label={t('care.times')} />
-      {course && (
+      {course?.active && (
         <Button
           variant="dangerOutline"
           icon="stop-circle-outline"
           label={t('care.stopCourse')}
           onPress={() => stopCourse(course.id)}
+        />
+      )}
+      {course && (
+        <RecordActions
+          id={course.id}
+          deleteCommand={deleteTreatmentCourse}
+          onDeleted={form.markSaved}
         />
       )}
     </FormPage>

@@ -50,7 +50,7 @@ export function CourseList({
         })}
         badge={<StatusChip of="planStatus" value={status} />}
         onPress={
-          canEdit && status === 'running'
+          canEdit
             ? () =>
                 navigation.navigate('CourseForm', {
                   id: course.id,

@@ -163,3 +163,17 @@ export const stopTreatmentCourse = defineCommand({
     await regenerateToday(context, 'dose', { planIds: [id] });
   },
 });
+
+export const deleteTreatmentCourse = defineCommand({
+  access: 'manager',
+  schema: recordIdSchema,
+  async execute(context, { id }) {
+    const course = await context.repo.treatmentCourses.get(id);
+    requireDeleteConfirmation(context, {
+      title: t('care.deleteCourseTitle'),
+      message: t('care.deleteCourseMessage'),
+    });
+    await context.repo.alerts.removeByCourse(course);
+    await context.repo.treatmentCourses.remove(id);
+  },
+});

@@ -86,3 +86,24 @@ export async function startIncident(app, type = 'Poaching sign') {
   await app.tapControl('Report incident');
   await app.tapControl(type, 'radio');
 }
+
+/** 15 ml of amoxicillin for Tembeli at 07:00 for three days. */
+export async function addCourse(app) {
+  await addElephant(app);
+  await addItem(
+    app,
+    { Name: 'Amoxicillin', Unit: 'ml', Quantity: '100' },
+    'Medical',
+  );
+  await openProfile(app, 'Tembeli', 'Health');
+  await app.tapButtons(
+    'Add medical record',
+    'Save record',
+    /^Checkup/,
+    'Start a treatment course',
+  );
+  await app.pickRecord('Medicine', 'Amoxicillin');
+  await app.fillFields({ Dose: '15', Length: '3' });
+  await app.pickTime('Add time', '07:00');
+  await app.tapControl('Save course');
+}
