@@ -20,6 +20,9 @@ interface Props<Row> {
 /** A new first row must scroll into view, and FlashList's default would hide it. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+/** About two rows beyond each edge of the screen. */
+const OFFSCREEN_DRAW_DISTANCE = 150;
+
 /** The one scrolling list. It fills the page and mounts only the visible rows. */
 export function PagedList<Row extends Entity>({
   state,
@@ -45,6 +48,7 @@ export function PagedList<Row extends Entity>({
         </Stack>
       }
       ListEmptyComponent={rows ? empty : null}
+      drawDistance={OFFSCREEN_DRAW_DISTANCE}
       onEndReached={state.loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

@@ -33,12 +33,22 @@ export function formatPercentage(percent: number | null): string {
   return percent === null ? '—' : `${percent}%`;
 }
 
+const formattedDates = new Map<string, string>();
+
+/** Cached, because the rows of a list repeat a few dates and dayjs is slow on Hermes. */
+function formatWithPattern(date: LocalDate, pattern: string): string {
+  const key = date + pattern;
+  const text = formattedDates.get(key) ?? dayjs(date).format(pattern);
+  formattedDates.set(key, text);
+  return text;
+}
+
 export function formatDate(date: LocalDate): string {
-  return dayjs(date).format('D MMM YYYY');
+  return formatWithPattern(date, 'D MMM YYYY');
 }
 
 export function formatShortDate(date: LocalDate): string {
-  return dayjs(date).format('D MMM');
+  return formatWithPattern(date, 'D MMM');
 }
 
 export function formatPeriod({ from, to }: Period): string {
@@ -63,7 +73,7 @@ export function formatRelativeDate(date: LocalDate, now: Instant): string {
       return t('common.tomorrow');
     default:
       return getYear(date) === getYear(today)
-        ? dayjs(date).format('ddd D MMM')
+        ? formatWithPattern(date, 'ddd D MMM')
         : formatDate(date);
   }
 }

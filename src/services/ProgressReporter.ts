@@ -1,7 +1,7 @@
 import type { ProgressListener } from '../types/common';
 import { yieldToEventLoop } from '../utils/async';
 
-const MAX_BLOCKING_MS = 20;
+const MAX_BLOCKING_MS = 12;
 
 export interface JobControl {
   onProgress?: ProgressListener;

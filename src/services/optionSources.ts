@@ -60,6 +60,7 @@ export function createElephantOptions(
 }
 
 export function createItemOptions(category: ItemCategory): OptionSource {
+  const stockLabel = t('inventory.stockLabel');
   return {
     emptyMessage: t('inventory.noneToChoose', {
       category: t(`enums.category.${category}`),
@@ -67,8 +68,7 @@ export function createItemOptions(category: ItemCategory): OptionSource {
     listOptions: async ({ repo }, request, search) =>
       toOptionPage(
         await repo.items.listPage({ category, search }, request),
-        ({ qty, unit }) =>
-          t('inventory.inStock', { quantity: formatQuantity(qty, unit) }),
+        ({ qty, unit }) => `${stockLabel}: ${formatQuantity(qty, unit)}`,
       ),
     listByIds: ({ repo }, ids) => repo.items.listByIds(ids),
   };

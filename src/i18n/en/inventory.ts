@@ -48,4 +48,5 @@ export const inventory = {
   saveAdjustment: 'Save adjustment',
   direction: 'Add or take out',
   reason: 'Reason',
+  stockLabel: 'In stock',
 } as const;
