@@ -1,4 +1,5 @@
-// Polyfills for what Hermes lacks. They load before the libraries that use them.
+// Polyfills for what Hermes lacks. They load before the libraries that use
+// them.
 import 'react-native-get-random-values';
 import 'intl-pluralrules';
 import './src/device/native/textDecoderPolyfill';

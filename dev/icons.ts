@@ -35,7 +35,8 @@ async function writeLauncherIcons(): Promise<void> {
   for (const [density, scale] of Object.entries(DENSITY_SCALES)) {
     const directory = `${ANDROID_RESOURCES}/mipmap-${density}`;
     await writeOpaqueIcon(`${directory}/ic_launcher.png`, 48 * scale);
-    // An adaptive icon is 108 dp wide, and only its middle 66 dp are never masked.
+    // An adaptive icon is 108 dp wide, and only its middle 66 dp are never
+    // masked.
     await renderLogo(108 * scale, 0.6).toFile(
       `${directory}/ic_launcher_foreground.png`,
     );

@@ -1,6 +1,8 @@
 import type { RouteParams } from '../src/types/routes';
 
-/** The accessible name of a button or a tab. A string must match the whole name. */
+/**
+ * The accessible name of a button or a tab. A string must match the whole name.
+ */
 export type ControlName = string | RegExp;
 
 type ReserveRoute = Exclude<
@@ -24,7 +26,10 @@ const STAFF = ['Team', /^Staff/];
 const TASKS = ['Team', /^Tasks/];
 const SCHEDULE = ['Team', /^Schedule/];
 
-/** The taps that lead an unlocked manager from the Dashboard of a generated reserve to each route. */
+/**
+ * The taps that lead an unlocked manager from the Dashboard of a generated
+ * reserve to each route.
+ */
 export const ROUTE_PATHS: Record<ReserveRoute, ControlName[]> = {
   Dashboard: [],
   Hub: ['Patrol'],

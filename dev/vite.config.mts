@@ -42,7 +42,9 @@ function compileWorklets(): Plugin {
   };
 }
 
-/** Outside its root Vite watches single files, and loses one that git replaces. */
+/**
+ * Outside its root Vite watches single files, and loses one that git replaces.
+ */
 function watchSource(): Plugin {
   return {
     name: 'watch-source',

@@ -13,13 +13,19 @@ interface BrowserConnection extends SqlConnection {
   rawKey: string;
 }
 
-/** This engine would take SQLCipher's `x'…'` form for a passphrase, and derive a key from it. */
+/**
+ * This engine would take SQLCipher's `x'…'` form for a passphrase, and derive a
+ * key from it.
+ */
 function toRawKey(hexKey: string): string {
   return `raw:${hexKey}`;
 }
 
 export interface BrowserDatabases extends DatabasePort {
-  /** For bulk loading: a new database that is written to storage only when it closes. */
+  /**
+   * For bulk loading: a new database that is written to storage only when it
+   * closes.
+   */
   openBuffered: DatabasePort['open'];
 }
 

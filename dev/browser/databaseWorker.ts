@@ -13,7 +13,10 @@ let sqlite: Sqlite3Static;
 let pool: SAHPoolUtil;
 const connections = new Map<string, Database>();
 
-/** OPFS allows one owner, and after a reload the previous worker may still be it. */
+/**
+ * OPFS allows one owner, and after a reload the previous worker may still be
+ * it.
+ */
 function acquireLock(name: string): Promise<void> {
   return new Promise((resolve, reject) => {
     navigator.locks
@@ -58,7 +61,10 @@ function runAndClose<Value>(
   }
 }
 
-/** The pool imports only plaintext, so foreign bytes open on the in-memory file system. */
+/**
+ * The pool imports only plaintext, so foreign bytes open on the in-memory file
+ * system.
+ */
 function openBytes(bytes: Uint8Array, passphrase: string): Database {
   sqlite.capi.sqlite3_js_posix_create_file(TRANSFER_PATH, bytes);
   const database = new sqlite.oo1.DB(TRANSFER_PATH, 'w');
@@ -87,7 +93,10 @@ function decryptBytes(
   });
 }
 
-/** One write, because a private window's OPFS copies a whole file each time it grows. */
+/**
+ * One write, because a private window's OPFS copies a whole file each time it
+ * grows.
+ */
 async function storeInPool(
   plainBytes: Uint8Array,
   path: string,
@@ -111,7 +120,8 @@ function getConnection(name: string): Database {
 const api = {
   async initialize(namespace: string): Promise<void> {
     await acquireLock(namespace);
-    // The plain OPFS file system warns that it needs cross-origin isolation. It is not used.
+    // The plain OPFS file system warns that it needs cross-origin isolation. It
+    // is not used.
     Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
     sqlite = await initSqlite();
     pool = await sqlite.installOpfsSAHPoolVfs({

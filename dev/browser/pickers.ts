@@ -19,7 +19,10 @@ function chooseFile(accept = ''): Promise<File | null> {
   });
 }
 
-/** The file chooser stands in for the document picker, and a download for saving and sharing. */
+/**
+ * The file chooser stands in for the document picker, and a download for saving
+ * and sharing.
+ */
 export function createBrowserDocuments(files: FilePort): DocumentPort {
   async function downloadFile({
     path,
@@ -68,7 +71,10 @@ async function downsizePhoto(file: File): Promise<string> {
   return canvas.toDataURL('image/jpeg', PHOTO_QUALITY);
 }
 
-/** Both sources open the file chooser. The site's camera permission stands in for the phone's. */
+/**
+ * Both sources open the file chooser. The site's camera permission stands in
+ * for the phone's.
+ */
 export const browserPhotos: PhotoPort = {
   async selectPhoto(source) {
     const permission = await navigator.permissions.query({ name: 'camera' });

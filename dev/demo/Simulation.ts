@@ -77,7 +77,10 @@ export class Simulation {
     );
   }
 
-  /** Runs `event` a random number of times, with the mean of a usual reserve's day. */
+  /**
+   * Runs `event` a random number of times, with the mean of a usual reserve's
+   * day.
+   */
   async repeatEvent(
     usualCount: number,
     event: () => Promise<unknown>,

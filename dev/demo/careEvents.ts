@@ -30,7 +30,8 @@ export async function simulateRound(
   if (random.nextBoolean(0.01)) {
     return;
   }
-  // Two of last evening's feedings are left unlogged, so that something is overdue.
+  // Two of last evening's feedings are left unlogged, so that something is
+  // overdue.
   if (simulation.remainingDays === 1 && dueTime === '21:00') {
     const feedings = await repo.feedingLogs.listInRound({ dueDate, dueTime });
     for (const { id } of feedings.slice(2)) {

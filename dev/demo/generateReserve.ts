@@ -24,9 +24,9 @@ import {
   simulateStockChanges,
   simulateVetVisit,
 } from './careEvents';
-import { foundReserve } from './foundReserve';
 import { simulateFenceRound, simulatePatrol } from './patrolEvents';
 import { Random } from './Random';
+import { seedReserve } from './seedReserve';
 import { Simulation } from './Simulation';
 import { RESERVE_SIZES, type ReserveSize } from './sizes';
 import { planShifts, simulateManagerTasks } from './teamEvents';
@@ -83,7 +83,10 @@ async function simulateDay(
   }
 }
 
-/** Fills an empty database with `size.dayCount` days of records that end at `present`. */
+/**
+ * Fills an empty database with `size.dayCount` days of records that end at
+ * `present`.
+ */
 export async function generateReserve(
   database: RepoDatabase,
   size: ReserveSize,
@@ -99,7 +102,7 @@ export async function generateReserve(
       repo,
       toInstant(addDays(period.from, -1), '23:00'),
     );
-    await foundReserve(initialState);
+    await seedReserve(initialState);
     await planShifts(initialState);
     return initialState;
   });

@@ -6,7 +6,9 @@ export interface ReserveSize {
   itemCount: number;
   fenceCount: number;
   dayCount: number;
-  /** Scales the daily number of incidents, tasks, sightings and medical records. */
+  /**
+   * Scales the daily number of incidents, tasks, sightings and medical records.
+   */
   activity: number;
 }
 

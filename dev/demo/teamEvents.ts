@@ -24,7 +24,10 @@ const SHIFT_TIMES = [
   { startTime: '22:00', endTime: '06:00' },
 ];
 
-/** Rosters every ranger for five days a week, through the end of the present week. */
+/**
+ * Rosters every ranger for five days a week, through the end of the present
+ * week.
+ */
 export async function planShifts({
   repo,
   random,

@@ -83,7 +83,10 @@ function createNodeFiles(directory: string): FilePort {
   };
 }
 
-/** A device in `directory` on real SQLCipher, whose user cancels every system dialog. */
+/**
+ * A device in `directory` on real SQLCipher, whose user cancels every system
+ * dialog.
+ */
 export function createNodeDevice(directory: string, clock: ClockPort): Device {
   return {
     databases: createNodeDatabases(

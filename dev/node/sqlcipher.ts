@@ -24,7 +24,7 @@ export function openEngine(path: string, key: string): Database {
   return engine;
 }
 
-export interface EngineConnection extends SqlConnection {
+interface EngineConnection extends SqlConnection {
   engine: Database;
 }
 

@@ -5,7 +5,10 @@ import type { SampleReserve } from './SampleReserve';
 
 export interface QuerySample<Value = unknown> {
   query: (...args: never) => Promise<Value>;
-  /** Returns the query with its arguments bound. Only a paged query reads `request`. */
+  /**
+   * Returns the query with its arguments bound. Only a paged query reads
+   * `request`.
+   */
   prepareRead(
     reserve: SampleReserve,
   ): Promise<(context: QueryContext, request: PageRequest) => Promise<Value>>;

@@ -47,7 +47,10 @@ async function resetFeeding(
   return { kind: 'feeding', id };
 }
 
-/** Restocks what the round needs, so that repeated runs raise no low-stock alert. */
+/**
+ * Restocks what the round needs, so that repeated runs raise no low-stock
+ * alert.
+ */
 const completeRound = defineSample(log.completeRound, async (reserve) => {
   const { round } = reserve;
   await reserve.saveCommand(log.undoRound, round);

@@ -60,7 +60,10 @@ export const HANDOVER_SAMPLES = {
   listPressingTasks: definePagedSample(handover.listPressingTasks, () => [24]),
 };
 
-/** The paged queries outside the handover. A key is the query's name, then any variant. */
+/**
+ * The paged queries outside the handover. A key is the query's name, then any
+ * variant.
+ */
 export const LIST_SAMPLES = {
   listAlertGroups: definePagedSample(alerts.listAlertGroups, () => [false]),
   'listAlertGroups, unread': definePagedSample(alerts.listAlertGroups, () => [

@@ -42,7 +42,9 @@ async function addPhoto(reserve: SampleReserve): Promise<[photoUri: string]> {
   return [String(getSavedValue(result))];
 }
 
-/** The queries that are not paged. A key is the query's name, then any variant. */
+/**
+ * The queries that are not paged. A key is the query's name, then any variant.
+ */
 export const QUERY_SAMPLES: Record<string, QuerySample> = {
   getDashboard: defineQuerySample(getDashboard, () => []),
   getReserveInfo: defineQuerySample(getReserveInfo, () => []),

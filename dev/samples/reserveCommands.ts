@@ -2,7 +2,7 @@ import { markAlertsRead } from '../../src/services/alerts/commands';
 import * as drafts from '../../src/services/drafts/commands';
 import * as settings from '../../src/services/reserve/commands';
 import { createId } from '../../src/utils/ids';
-import { DEMO_PIN } from '../demo/foundReserve';
+import { DEMO_PIN } from '../demo/seedReserve';
 import {
   defineSample,
   defineSampleOnRecord,

@@ -2,7 +2,10 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Text } from './Text';
 
-/** Text that a screen reader speaks when it appears. On a phone the role alone does not. */
+/**
+ * Text that a screen reader speaks when it appears. On a phone the role alone
+ * does not.
+ */
 export function AlertText({
   message,
   color,

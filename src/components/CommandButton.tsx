@@ -8,7 +8,10 @@ export interface CommandButtonProps extends ButtonProps {
   command: { access: Access };
 }
 
-/** Hidden from roles that the command refuses. A locked manager is asked for the PIN. */
+/**
+ * Hidden from roles that the command refuses. A locked manager is asked for the
+ * PIN.
+ */
 export function CommandButton({
   command,
   onPress,

@@ -4,7 +4,10 @@ import type { DeliveryMethod } from '../services/temporaryFiles';
 import { Button } from './Button';
 import { Columns } from './layout';
 
-/** An offline phone may have no share target, so saving is offered beside sharing. */
+/**
+ * An offline phone may have no share target, so saving is offered beside
+ * sharing.
+ */
 export function DeliveryButtons({
   onDeliver,
 }: {

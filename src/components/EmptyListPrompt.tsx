@@ -51,7 +51,9 @@ interface Props {
   filteredMessage?: string;
 }
 
-/** The add and import prompt of one of the four lists that a manager sets up. */
+/**
+ * The add and import prompt of one of the four lists that a manager sets up.
+ */
 export function EmptyListPrompt({
   list,
   isFiltered,

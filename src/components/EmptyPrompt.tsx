@@ -6,7 +6,9 @@ import { Icon } from './Icon';
 import { Stack } from './layout';
 import { Text } from './Text';
 
-/** Says why there is nothing here. Children are the buttons that change that. */
+/**
+ * Says why there is nothing here. Children are the buttons that change that.
+ */
 export function EmptyPrompt({
   icon,
   message,

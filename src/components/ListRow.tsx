@@ -11,11 +11,16 @@ import { type PressHandler, Touchable } from './Touchable';
 interface Props {
   title: string;
   subtitle?: string;
-  /** Free text under the subtitle, cut to two lines if the row opens its record. */
+  /**
+   * Free text under the subtitle, cut to two lines if the row opens its record.
+   */
   note?: string;
   icon?: IconName;
   photoUri?: string | null;
-  /** A chip or a figure at the right. It moves under the text when that is large. */
+  /**
+   * A chip or a figure at the right. It moves under the text when that is
+   * large.
+   */
   badge?: ReactNode;
   /** A button of its own, outside the row's tap target. */
   action?: ReactNode;

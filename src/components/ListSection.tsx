@@ -8,7 +8,7 @@ import { Stack } from './layout';
 import { QueryError } from './QueryError';
 import { Text } from './Text';
 
-export const SECTION_PREVIEW_SIZE = 4;
+const SECTION_PREVIEW_SIZE = 4;
 
 interface Props<Args extends unknown[], Row> {
   title: string;
@@ -19,7 +19,10 @@ interface Props<Args extends unknown[], Row> {
   renderRow(row: Row): ReactElement;
 }
 
-/** One of several lists on a page: a few rows and "Show more". The child is its action. */
+/**
+ * One of several lists on a page: a few rows and "Show more". The child is its
+ * action.
+ */
 export function ListSection<Args extends unknown[], Row extends Entity>({
   title,
   query,

@@ -4,7 +4,9 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { defineThemedStyles } from '../hooks/useAppearance';
 import { CARD_SHADOW, RADIUS } from '../theme/metrics';
 
-/** The drawing in `assets/logo.svg`, on a round plate. Its colours are fixed. */
+/**
+ * The drawing in `assets/logo.svg`, on a round plate. Its colours are fixed.
+ */
 export function Logo({ size }: { size: number }): ReactElement {
   const styles = useStyles();
   return (

@@ -17,13 +17,17 @@ interface Props<Row> {
   renderRow(row: Row, previousRow: Row | undefined): ReactElement;
 }
 
-/** A new first row must scroll into view, and FlashList's default would hide it. */
+/**
+ * A new first row must scroll into view, and FlashList's default would hide it.
+ */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 /** About two rows beyond each edge of the screen. */
 const OFFSCREEN_DRAW_DISTANCE = 150;
 
-/** The one scrolling list. It fills the page and mounts only the visible rows. */
+/**
+ * The one scrolling list. It fills the page and mounts only the visible rows.
+ */
 export function PagedList<Row extends Entity>({
   state,
   header,

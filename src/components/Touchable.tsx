@@ -17,7 +17,10 @@ interface Props extends Omit<PressableProps, 'onPress' | 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control. It ignores taps while `onPress` runs, and shows its errors. */
+/**
+ * The base of every control. It ignores taps while `onPress` runs, and shows
+ * its errors.
+ */
 export function Touchable({
   onPress,
   style,

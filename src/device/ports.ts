@@ -17,7 +17,9 @@ export interface DatabaseFile {
   passphrase: string;
 }
 
-/** SQLCipher databases in the app's private directory. Keys are 64 hex digits. */
+/**
+ * SQLCipher databases in the app's private directory. Keys are 64 hex digits.
+ */
 export interface DatabasePort {
   listNames(): Promise<string[]>;
   /** Creates the database if it does not exist. */
@@ -106,11 +108,15 @@ export interface PhotoPort {
 
 export interface ClockPort {
   getNow(): Instant;
-  /** Monotonic milliseconds since the device booted. It pauses in deep sleep. */
+  /**
+   * Monotonic milliseconds since the device booted. It pauses in deep sleep.
+   */
   getUptimeMs(): number;
 }
 
-/** Everything that the app needs from the platform. An entry point supplies it. */
+/**
+ * Everything that the app needs from the platform. An entry point supplies it.
+ */
 export interface Device {
   databases: DatabasePort;
   keystore: KeystorePort;

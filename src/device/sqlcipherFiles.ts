@@ -4,7 +4,9 @@ const SCRATCH_DATABASE = 'scratch.db';
 /** The scratch database stays empty, so its key protects nothing. */
 const SCRATCH_KEY = '0'.repeat(64);
 
-/** Failures that say nothing about the file. A damaged file can raise any other. */
+/**
+ * Failures that say nothing about the file. A damaged file can raise any other.
+ */
 const DEVICE_FAILURE_PATTERN =
   /disk I\/O|disk is full|out of memory|unable to open database file|is locked|readonly/i;
 
@@ -18,7 +20,10 @@ export function toRawKey(hexKey: string): string {
   return `x'${hexKey}'`;
 }
 
-/** Turns "this file cannot be read" into false. Device failures, such as a full disk, are rethrown. */
+/**
+ * Turns "this file cannot be read" into false. Device failures, such as a full
+ * disk, are rethrown.
+ */
 export function rejectUnlessUnreadable(error: unknown): false {
   if (DEVICE_FAILURE_PATTERN.test(String(error))) {
     throw error;
@@ -57,7 +62,10 @@ async function copySchema(
   }
 }
 
-/** Copies databases inside SQLCipher, so no file passes through JavaScript memory. */
+/**
+ * Copies databases inside SQLCipher, so no file passes through JavaScript
+ * memory.
+ */
 export function createFileTransfers(
   databases: Pick<DatabasePort, 'open' | 'remove'>,
 ): FileTransfers {

@@ -18,7 +18,10 @@ export interface AppForm<
   Values extends FieldValues,
 > extends UseFormReturn<Values> {
   submit(): Promise<void>;
-  /** Set once the form has saved. It then ignores Save and closes without a question. */
+  /**
+   * Set once the form has saved. It then ignores Save and closes without a
+   * question.
+   */
   isSaved: RefObject<boolean>;
   markSaved(): void;
 }
@@ -68,7 +71,10 @@ export function useAppForm<Values extends FieldValues>(
   return { ...form, submit, isSaved, markSaved };
 }
 
-/** A form that saves through `command`, then goes back unless `onSaved` is given. */
+/**
+ * A form that saves through `command`, then goes back unless `onSaved` is
+ * given.
+ */
 export function useCommandForm<Values extends FieldValues, Value>(
   command: Command<Values, Value>,
   defaultValues: NoInfer<Values>,

@@ -12,7 +12,9 @@ export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
   return useNavigation();
 }
 
-/** For use after an `await`, by when the user may have left for another screen. */
+/**
+ * For use after an `await`, by when the user may have left for another screen.
+ */
 export function closeScreen(navigation: {
   isFocused(): boolean;
   goBack(): void;

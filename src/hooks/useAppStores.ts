@@ -20,10 +20,11 @@ export function useAppStores(): AppStores {
   return stores;
 }
 
-/** Lets a hook follow a store value. Components use `observer`. `select` must be stable. */
-export function useStoreValue<Value>(
-  select: (stores: AppStores) => Value,
-): Value {
+/**
+ * Lets a hook follow a store value. Components use `observer`. `select` must be
+ * stable.
+ */
+function useStoreValue<Value>(select: (stores: AppStores) => Value): Value {
   const stores = useAppStores();
   const subscribe = useCallback(
     (onChange: () => void) => reaction(() => select(stores), onChange),
@@ -32,7 +33,9 @@ export function useStoreValue<Value>(
   return useSyncExternalStore(subscribe, () => select(stores));
 }
 
-/** Supplied once at the root, so that rows do not each subscribe to the session. */
+/**
+ * Supplied once at the root, so that rows do not each subscribe to the session.
+ */
 export const ActorContext = createContext<Actor>({
   id: '',
   role: 'ranger',

@@ -26,7 +26,9 @@ export function usePalette(): Palette {
   return PALETTES[useAppearance().scheme];
 }
 
-/** Builds one style sheet per palette, and returns a hook for the current one. */
+/**
+ * Builds one style sheet per palette, and returns a hook for the current one.
+ */
 export function defineThemedStyles<
   Styles extends StyleSheet.NamedStyles<Styles>,
 >(buildStyles: (palette: Palette) => Styles): () => Styles {

@@ -3,7 +3,10 @@ import { AppState } from 'react-native';
 import { MINUTE_MS } from '../utils/dates';
 import { useAppStores } from './useAppStores';
 
-/** Ticks as each minute turns in the foreground, and on return to the foreground. */
+/**
+ * Ticks as each minute turns in the foreground, and on return to the
+ * foreground.
+ */
 export function useClockTicks(): void {
   const { lifecycle, services } = useAppStores();
 

@@ -6,7 +6,9 @@ import { useAppNavigation } from './useAppNavigation';
 import { useAppStores } from './useAppStores';
 import type { DraftHandle } from './useDraft';
 
-/** Asks before a changed form is left, and discards its draft on the way out. */
+/**
+ * Asks before a changed form is left, and discards its draft on the way out.
+ */
 export function useDiscardGuard<Values extends FieldValues>(
   { control, isSaved }: AppForm<Values>,
   draft?: DraftHandle,

@@ -8,7 +8,9 @@ import { useAppStores } from './useAppStores';
 export interface Job {
   /** A whole percentage, or null while no job runs. */
   percent: number | null;
-  /** Resolves to null, after telling the user, if the job fails or is cancelled. */
+  /**
+   * Resolves to null, after telling the user, if the job fails or is cancelled.
+   */
   run<Value>(
     job: (control: JobControl) => Promise<Value>,
   ): Promise<Value | null>;

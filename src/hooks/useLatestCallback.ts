@@ -1,8 +1,9 @@
 import { useCallback, useRef, useLayoutEffect } from 'react';
 
 /**
- * A stable function that calls the latest `callback`. In React 19.2 the built-in
- * `useEffectEvent` keeps its first callback inside `memo` and `observer` components.
+ * A stable function that calls the latest `callback`. In React 19.2 the
+ * built-in `useEffectEvent` keeps its first callback inside `memo` and
+ * `observer` components.
  */
 export function useLatestCallback<Result>(
   callback: () => Result,

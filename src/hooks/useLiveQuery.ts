@@ -14,7 +14,9 @@ import { useLatestCallback } from './useLatestCallback';
 export const ScreenVisibilityContext = createContext(observable.box(true));
 
 export interface QueryState<Value> {
-  /** Undefined until the first read. It keeps its value while a new one is read. */
+  /**
+   * Undefined until the first read. It keeps its value while a new one is read.
+   */
   data: Value | undefined;
   error: unknown;
   retry(): void;
@@ -26,7 +28,10 @@ interface Snapshot<Value> extends ReadDependencies {
   error?: unknown;
 }
 
-/** Runs `read` again when `readKey` or a table that it read changes, and each minute if it used `now`. */
+/**
+ * Runs `read` again when `readKey` or a table that it read changes, and each
+ * minute if it used `now`.
+ */
 export function useLiveRead<Value>(
   readKey: unknown,
   read: (context: QueryContext) => Promise<Value>,
@@ -56,7 +61,8 @@ export function useLiveRead<Value>(
       );
       return { key, revision, tables, readsClock, data: value };
     } catch (error) {
-      // Not every query has room for an error of its own, so each also raises a notice.
+      // Not every query has room for an error of its own, so each also raises a
+      // notice.
       notices.show(t('errors.readFailed', { reason: describeError(error) }));
       return {
         key,
@@ -95,7 +101,9 @@ export function useLiveRead<Value>(
   };
 }
 
-/** `query` must be the same function at every render, and `args` must be JSON. */
+/**
+ * `query` must be the same function at every render, and `args` must be JSON.
+ */
 export function useLiveQuery<Args extends unknown[], Value>(
   query: (context: QueryContext, ...args: Args) => Promise<Value>,
   ...args: Args

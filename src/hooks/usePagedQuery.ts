@@ -12,13 +12,14 @@ export type PagedQuery<Args extends unknown[], Row> = (
   ...args: Args
 ) => Promise<Page<Row>>;
 
-export interface PagedState<Row> extends QueryState<Page<Row>> {
+interface PagedState<Row> extends QueryState<Page<Row>> {
   loadMore(): void;
 }
 
 /**
- * A live list that starts with `firstPageSize` rows. `loadMore` appends one page
- * by cursor. A change reads the rows loaded so far again, in one statement.
+ * A live list that starts with `firstPageSize` rows. `loadMore` appends one
+ * page by cursor. A change reads the rows loaded so far again, in one
+ * statement.
  */
 export function useSizedPagedQuery<Args extends unknown[], Row>(
   firstPageSize: number,

@@ -8,7 +8,9 @@ const COUNTDOWN_INTERVAL_MS = 250;
 interface PinGateState {
   /** The countdown, or null while entry is allowed. */
   lockoutMessage: string | null;
-  /** Pass each check's result here, so that a new lockout starts the countdown. */
+  /**
+   * Pass each check's result here, so that a new lockout starts the countdown.
+   */
   recordCheck(check: PinCheck): void;
 }
 

@@ -2,7 +2,10 @@ import { useEffect, useState } from 'react';
 
 const DOUBLE_TAP_MS = 400;
 
-/** False just after `key` changes, so that a double tap cannot act on what came next. */
+/**
+ * False just after `key` changes, so that a double tap cannot act on what came
+ * next.
+ */
 export function useTapDebounce(key: string, initialKey?: string): boolean {
   const [settledKey, setSettledKey] = useState(initialKey);
 

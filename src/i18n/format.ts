@@ -14,7 +14,10 @@ import {
 } from '../utils/dates';
 import { t } from '.';
 
-/** Groups thousands with a narrow space, which no reader takes for a decimal mark. */
+/**
+ * Groups thousands with a narrow space, which no reader takes for a decimal
+ * mark.
+ */
 export function formatNumber(value: number): string {
   const [whole = '', fraction] = String(value).split('.');
   const grouped =
@@ -35,7 +38,10 @@ export function formatPercentage(percent: number | null): string {
 
 const formattedDates = new Map<string, string>();
 
-/** Cached, because the rows of a list repeat a few dates and dayjs is slow on Hermes. */
+/**
+ * Cached, because the rows of a list repeat a few dates and dayjs is slow on
+ * Hermes.
+ */
 function formatWithPattern(date: LocalDate, pattern: string): string {
   const key = date + pattern;
   const text = formattedDates.get(key) ?? dayjs(date).format(pattern);

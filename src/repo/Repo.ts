@@ -69,7 +69,10 @@ export interface TrackedResult<Value> {
 
 /** The live database. All methods share one queue, so none overlaps another. */
 export interface RepoDatabase {
-  /** Closes the database, runs `prepareFiles`, then opens with its key and migrates. */
+  /**
+   * Closes the database, runs `prepareFiles`, then opens with its key and
+   * migrates.
+   */
   reopen(name: string, prepareFiles: () => Promise<string>): Promise<void>;
   close(): Promise<void>;
   read<Value>(job: RepoJob<Value>): Promise<TrackedResult<Value>>;

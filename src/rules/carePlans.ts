@@ -85,7 +85,9 @@ export function listTimeSlots(
 }
 
 export interface OccurrenceTime extends Pick<Occurrence, 'id' | 'dueTime'> {
-  /** The plan's time that the occurrence stands for, if an edit moved its own. */
+  /**
+   * The plan's time that the occurrence stands for, if an edit moved its own.
+   */
   movedTo: LocalTime | null;
 }
 
@@ -99,7 +101,10 @@ function getMinutesToNearest(
   );
 }
 
-/** Those of `times` nearest to `others`, no more of them than `others`, in order. */
+/**
+ * Those of `times` nearest to `others`, no more of them than `others`, in
+ * order.
+ */
 function listNearestTimes(
   times: readonly LocalTime[],
   others: readonly LocalTime[],
@@ -132,7 +137,8 @@ export function applyTimeChanges<Row extends OccurrenceTime>(
     movedTo:
       targets[sources.indexOf(row.movedTo ?? row.dueTime)] ?? row.movedTo,
   }));
-  // An occurrence whose own time is in the plan stands for that time, and hands on any other.
+  // An occurrence whose own time is in the plan stands for that time, and hands
+  // on any other.
   for (const row of rows.filter(({ dueTime }) => newTimes.includes(dueTime))) {
     const displaced = rows.find(({ movedTo }) => movedTo === row.dueTime);
     if (displaced) {
@@ -145,7 +151,10 @@ export function applyTimeChanges<Row extends OccurrenceTime>(
 
 type LastDose = Pick<TreatmentCourse, 'lastDoseDate' | 'lastDoseTime'>;
 
-/** Doses left out on the first day, up to `lastOmittedTime`, are added at the end. */
+/**
+ * Doses left out on the first day, up to `lastOmittedTime`, are added at the
+ * end.
+ */
 export function getLastDose(
   {
     startDate,

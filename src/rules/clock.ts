@@ -39,7 +39,10 @@ export function findClockProblem(
   return null;
 }
 
-/** Whether `lastWriteAt` is close enough to `now` to reveal a later correction of the clock. */
+/**
+ * Whether `lastWriteAt` is close enough to `now` to reveal a later correction
+ * of the clock.
+ */
 export function hasRecentWrite(
   { lastWriteAt }: Metadata,
   now: Instant,

@@ -21,7 +21,9 @@ export function listEarPositions(
     .filter((position) => position !== '0');
 }
 
-/** Whether the ear is known to have no tears, or no holes, beyond those listed. */
+/**
+ * Whether the ear is known to have no tears, or no holes, beyond those listed.
+ */
 export function isEarComplete(
   marks: SeekMarks,
   side: Side,

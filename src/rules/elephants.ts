@@ -132,7 +132,7 @@ export function getAgeYears(
 }
 
 /** Null unless the birth date is known and the elephant is a calf. */
-export function getCalfAgeMonths(
+function getCalfAgeMonths(
   { birthDate }: Birth,
   today: LocalDate,
 ): number | null {

@@ -29,7 +29,7 @@ export const fenceSchema = z.object({
   inspectionIntervalDays: buildOptionalNumber(buildIntegerRange(1, 365)),
 });
 
-export type FenceValues = z.input<typeof fenceSchema>;
+type FenceValues = z.input<typeof fenceSchema>;
 export type FenceFields = z.output<typeof fenceSchema>;
 
 export const inspectionSchema = z.object({
@@ -70,7 +70,10 @@ export function getInspectionDueAt({
       );
 }
 
-/** Applies `fields` to `existing`, or to a new section that is ok and never inspected. */
+/**
+ * Applies `fields` to `existing`, or to a new section that is ok and never
+ * inspected.
+ */
 export function buildFenceSection(
   fields: FenceFields,
   existing: FenceSection | null,

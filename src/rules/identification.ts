@@ -11,7 +11,9 @@ import {
 const OBSERVATION_ERROR_RATE = 0.12;
 const RECORD_ERROR_RATE = 0.04;
 
-/** The assumed share of sightings that name an ear's second tear or hole first. */
+/**
+ * The assumed share of sightings that name an ear's second tear or hole first.
+ */
 const SWAPPED_ORDER_RATE = 0.1;
 
 const EAR_MARK_PAIRS: [main: SeekAttribute, second: SeekAttribute][] = [
@@ -32,12 +34,12 @@ export interface Candidate {
   marks: SeekMarks;
 }
 
-export interface RankedCandidate extends Candidate {
+interface RankedCandidate extends Candidate {
   /** The chance that this is the animal, if it is one of the candidates. */
   probability: number;
 }
 
-export type MarkComparison = Record<
+type MarkComparison = Record<
   'matching' | 'differing' | 'unrecorded',
   SeekAttribute[]
 >;
@@ -179,7 +181,10 @@ function buildPairLikelihood(
     SWAPPED_ORDER_RATE * getSwapped(recorded);
 }
 
-/** Ranks every candidate by likelihood. A mismatch lowers a rank and never excludes. */
+/**
+ * Ranks every candidate by likelihood. A mismatch lowers a rank and never
+ * excludes.
+ */
 export function rankCandidates(
   candidates: readonly Candidate[],
   observation: SeekMarks,
@@ -207,7 +212,10 @@ export function rankCandidates(
   return ranked.sort((first, second) => second.probability - first.probability);
 }
 
-/** Swaps an ear's two observed tears or holes if the record has one of them in the other order. */
+/**
+ * Swaps an ear's two observed tears or holes if the record has one of them in
+ * the other order.
+ */
 function alignEarMarks(observation: SeekMarks, recorded: SeekMarks): SeekMarks {
   const isMatch = (observed: SeekAttribute, other: SeekAttribute): boolean =>
     isEarPosition(observation[observed]) &&

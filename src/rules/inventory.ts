@@ -46,7 +46,7 @@ export const itemSchema = z.object({
   expiry: localDate.nullable(),
 });
 
-export type ItemValues = z.input<typeof itemSchema>;
+type ItemValues = z.input<typeof itemSchema>;
 export type ItemFields = z.output<typeof itemSchema>;
 
 export const stockAdjustmentSchema = z

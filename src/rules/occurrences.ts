@@ -23,7 +23,10 @@ export function getOverdueCutoff(now: Instant): Instant {
   return addMilliseconds(now, -HOUR_MS);
 }
 
-/** All of today and the last 24 hours, so that last night's feeding stays in the list. */
+/**
+ * All of today and the last 24 hours, so that last night's feeding stays in the
+ * list.
+ */
 export function getDueWindow(now: Instant): DueWindow {
   const today = toLocalDate(now);
   const { start, end } = toInterval({ from: today, to: today });
@@ -75,7 +78,10 @@ export function getRoundStatus(
   return doneCount > 0 ? 'done' : 'skipped';
 }
 
-/** An entry can be undone or amended by its author for 10 minutes, and by a manager. */
+/**
+ * An entry can be undone or amended by its author for 10 minutes, and by a
+ * manager.
+ */
 export function canUndoOccurrence(
   actor: Actor,
   { byId, loggedAt }: Pick<Occurrence, 'byId' | 'loggedAt'>,

@@ -16,7 +16,7 @@ import { localDate } from './fields';
 const AGE_BAND_STARTS = [0, 5, 10, 15, 20, 35, 50];
 
 export type Granularity = 'day' | 'week' | 'month';
-export type HealthGroup = HealthStatus | 'deceased' | 'relocated';
+type HealthGroup = HealthStatus | 'deceased' | 'relocated';
 
 export interface AgeBand extends Record<Sex, number> {
   /** Null for the band of unknown ages. */
@@ -95,7 +95,9 @@ export function countHealthGroup(
   );
 }
 
-/** Active elephants by age and sex, youngest first, then those of unknown age. */
+/**
+ * Active elephants by age and sex, youngest first, then those of unknown age.
+ */
 export function listAgeBands(
   population: readonly PopulationCount[],
   today: LocalDate,

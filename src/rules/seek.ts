@@ -5,7 +5,9 @@ const RIGHT_EAR_POSITIONS = ['0', '7', '8', '9'] as const;
 const LEFT_EAR_POSITIONS = ['0', '3', '4', '5'] as const;
 const FLAG = ['0', '1'] as const;
 
-/** The 17 attributes of a SEEK code (Bedetti and others, 2020), in code order. */
+/**
+ * The 17 attributes of a SEEK code (Bedetti and others, 2020), in code order.
+ */
 export const SEEK_VALUES = {
   sex: ['B', 'C'],
   decade: ['60', '70', '80', '90', '00', '10', '20'],
@@ -41,7 +43,7 @@ const BLOCK_PREFIXES: SeekMarks = {
   rightSpecial: 'S',
 };
 
-export type SeekParseResult =
+type SeekParseResult =
   | { marks: SeekMarks; error?: undefined }
   | { marks?: undefined; error: string };
 
@@ -69,7 +71,9 @@ function expandSpecialBlock(code: string): string {
   );
 }
 
-/** Also reads lower case, `?` for unknown, a one-digit decade and two S digits. */
+/**
+ * Also reads lower case, `?` for unknown, a one-digit decade and two S digits.
+ */
 export function parseSeekCode(text: string): SeekParseResult {
   const code = expandSpecialBlock(
     text

@@ -60,7 +60,7 @@ export const shiftPatternSchema = z.object({
   area: shortText,
 });
 
-export interface ShiftClash {
+interface ShiftClash {
   shift: Shift;
   existing: Shift;
 }
@@ -86,7 +86,10 @@ export function sumShiftHours(
   return totalMs / HOUR_MS;
 }
 
-/** An hour that daylight saving skips can push the start up to the end or past it. */
+/**
+ * An hour that daylight saving skips can push the start up to the end or past
+ * it.
+ */
 function buildInterval(start: Instant, end: Instant): Interval {
   return { start, end: end > start ? end : addMilliseconds(end, HOUR_MS) };
 }
@@ -132,7 +135,9 @@ export function expandShiftPattern({
     );
 }
 
-/** Splits `candidates` by whether they overlap an existing or an accepted shift. */
+/**
+ * Splits `candidates` by whether they overlap an existing or an accepted shift.
+ */
 export function partitionByClash(
   candidates: readonly Shift[],
   existingShifts: readonly Shift[],

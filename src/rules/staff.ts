@@ -11,7 +11,7 @@ export const staffSchema = z.object({
   active: z.boolean(),
 });
 
-export type StaffValues = z.input<typeof staffSchema>;
+type StaffValues = z.input<typeof staffSchema>;
 
 export function toStaffValues(staff: Staff | null): StaffValues {
   return {

@@ -6,7 +6,9 @@ function sumDeductedQty(changes: readonly StockChange[]): Thousandths {
   return sumBy(changes, ({ delta }) => Math.max(0, -delta));
 }
 
-/** Refunds come before shortfall reversals, to keep the balance at 0 or more. */
+/**
+ * Refunds come before shortfall reversals, to keep the balance at 0 or more.
+ */
 export function listReversals(
   netChanges: readonly StockChange[],
 ): StockChange[] {

@@ -60,7 +60,9 @@ export class CommandRunner {
     );
   }
 
-  /** Validate, authorise, write in one transaction, generate alerts, refresh. */
+  /**
+   * Validate, authorise, write in one transaction, generate alerts, refresh.
+   */
   runCommand<Input, Value>(
     actor: Actor,
     command: Command<Input, Value>,
@@ -112,7 +114,10 @@ export class CommandRunner {
     });
   }
 
-  /** A failure goes to the listener, so that a committed save never looks failed. */
+  /**
+   * A failure goes to the listener, so that a committed save never looks
+   * failed.
+   */
   private async attemptAlertPass(): Promise<readonly string[]> {
     try {
       const { value: clockProblem, tables } = await generateAlerts(

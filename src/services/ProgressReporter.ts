@@ -10,13 +10,17 @@ export interface JobControl {
 
 export class JobCancelledError extends Error {}
 
-/** Lets a long job report progress, keep the screen responsive and be cancelled. */
+/**
+ * Lets a long job report progress, keep the screen responsive and be cancelled.
+ */
 export class ProgressReporter {
   private lastYieldMs = Date.now();
 
   constructor(private readonly control: JobControl) {}
 
-  /** Call between steps. Throws `JobCancelledError` once the signal is aborted. */
+  /**
+   * Call between steps. Throws `JobCancelledError` once the signal is aborted.
+   */
   async reportProgress(fraction: number): Promise<void> {
     this.control.onProgress?.(fraction);
     if (Math.abs(Date.now() - this.lastYieldMs) >= MAX_BLOCKING_MS) {

@@ -25,11 +25,17 @@ export interface CommandContext extends QueryContext {
   answers: Answers;
 }
 
-/** A write. `CommandRunner` validates it, authorises it and gives it a transaction. */
+/**
+ * A write. `CommandRunner` validates it, authorises it and gives it a
+ * transaction.
+ */
 export interface Command<Input, Value, Fields = unknown> {
   access: Access;
   schema: z.ZodType<Fields, Input>;
-  /** For drafts and read marks, which neither raise alerts nor call for a backup. */
+  /**
+   * For drafts and read marks, which neither raise alerts nor call for a
+   * backup.
+   */
   isBookkeeping?: boolean;
   execute(context: CommandContext, fields: Fields): Promise<Value>;
 }

@@ -2,7 +2,9 @@ import { t } from '../i18n';
 import { NewerSchemaError, RecordNotFoundError } from '../repo/errors';
 import { ForbiddenError } from '../rules/permissions';
 
-/** Puts a failure in the user's words. An unknown one keeps its technical text. */
+/**
+ * Puts a failure in the user's words. An unknown one keeps its technical text.
+ */
 export function describeError(error: unknown): string {
   if (error instanceof RecordNotFoundError) {
     return t('errors.notFound');

@@ -14,7 +14,10 @@ interface RecordLinks {
   fenceId: string | null;
 }
 
-/** For records that any staff member adds and only a manager edits. Null means new. */
+/**
+ * For records that any staff member adds and only a manager edits. Null means
+ * new.
+ */
 export async function findRecordToEdit<Row>(
   { actor }: CommandContext,
   source: RecordSource<Row>,
@@ -39,7 +42,10 @@ export async function getUndeletedRecord<Row extends { deleted: boolean }>(
   return row;
 }
 
-/** Null means new. Throws for a deleted row, which a resumed draft can still name. */
+/**
+ * Null means new. Throws for a deleted row, which a resumed draft can still
+ * name.
+ */
 export async function findUndeletedRecord<Row extends { deleted: boolean }>(
   source: RecordSource<Row>,
   id: string,

@@ -13,11 +13,13 @@ import type { DialogStore } from './DialogStore';
 import type { SessionStore } from './SessionStore';
 
 /** `abandoned` means that the user cancelled, or has been shown the failure. */
-export type SubmitResult<Value> =
+type SubmitResult<Value> =
   | Extract<CommandResult<Value>, { status: 'saved' | 'invalid' }>
   | { status: 'abandoned' };
 
-/** Runs commands as the active user, and holds the dialogs that they call for. */
+/**
+ * Runs commands as the active user, and holds the dialogs that they call for.
+ */
 export class CommandDispatcher {
   constructor(
     private readonly runner: CommandRunner,
@@ -25,7 +27,10 @@ export class CommandDispatcher {
     private readonly dialogs: DialogStore,
   ) {}
 
-  /** Asks for the PIN if `access` needs it. Resolves to null if the user cancels. */
+  /**
+   * Asks for the PIN if `access` needs it. Resolves to null if the user
+   * cancels.
+   */
   async authorize(access: Access): Promise<Actor | null> {
     this.session.lockIfIdle();
     const { actor } = this.session;
@@ -89,7 +94,10 @@ export class CommandDispatcher {
     }
   }
 
-  /** For buttons. Resolves to null, after telling the user why, if nothing was saved. */
+  /**
+   * For buttons. Resolves to null, after telling the user why, if nothing was
+   * saved.
+   */
   async run<Input, Value>(
     command: Command<Input, Value>,
     input: NoInfer<Input>,

@@ -55,7 +55,10 @@ export class DialogStore {
     );
   }
 
-  /** Resolves to what the content passes to `close`, or to null if it is dismissed. */
+  /**
+   * Resolves to what the content passes to `close`, or to null if it is
+   * dismissed.
+   */
   showContent<Result>(
     title: string,
     render: (close: (result: Result | null) => void) => ReactNode,

@@ -3,7 +3,7 @@ import { describeError } from '../services/describeError';
 import type { ReserveState } from '../services/storage/ReserveStorage';
 import type { AppStores } from './createAppStores';
 
-export type AppPhase = ReserveState | 'starting' | 'recovery';
+type AppPhase = ReserveState | 'starting' | 'recovery';
 
 type Dependencies = Pick<
   AppStores,
@@ -20,7 +20,9 @@ export class LifecycleStore {
     makeAutoObservable<this, 'stores'>(this, { stores: false });
   }
 
-  /** Opens the database: at launch, on a retry, and after a restore or an erase. */
+  /**
+   * Opens the database: at launch, on a retry, and after a restore or an erase.
+   */
   async start(): Promise<void> {
     const { services, session, preferences } = this.stores;
     this.enterPhase('starting');
@@ -37,7 +39,9 @@ export class LifecycleStore {
     }
   }
 
-  /** Whoever has just chosen the PIN starts as the unlocked built-in manager. */
+  /**
+   * Whoever has just chosen the PIN starts as the unlocked built-in manager.
+   */
   async finishSetup(): Promise<void> {
     const { services, session } = this.stores;
     await session.switchUser(null);

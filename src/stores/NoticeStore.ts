@@ -18,7 +18,9 @@ export class NoticeStore {
     this.current = { message, onUndo };
   }
 
-  /** A notice follows the user back, but on a new screen its Undo would mislead. */
+  /**
+   * A notice follows the user back, but on a new screen its Undo would mislead.
+   */
   onStackDepthChanged(stackDepth: number): void {
     if (stackDepth > this.stackDepth) {
       this.dismiss();

@@ -6,7 +6,9 @@ import { MINUTE_MS } from '../utils/dates';
 const SETTINGS_KEY = 'activeStaffId';
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
-/** Who is on, and whether a manager is unlocked. Only the former is persisted. */
+/**
+ * Who is on, and whether a manager is unlocked. Only the former is persisted.
+ */
 export class SessionStore {
   /** Null for the built-in manager. */
   staff: Staff | null = null;
@@ -29,7 +31,10 @@ export class SessionStore {
     };
   }
 
-  /** Falls back to the built-in manager if the stored person is gone or inactive. */
+  /**
+   * Falls back to the built-in manager if the stored person is gone or
+   * inactive.
+   */
   async loadActiveStaff(): Promise<void> {
     const { device, database } = this.services;
     const staffId =
@@ -64,7 +69,10 @@ export class SessionStore {
     this.lastActivity = this.readClocks();
   }
 
-  /** Uptime can pause in deep sleep and the wall clock can be changed, so either locks. */
+  /**
+   * Uptime can pause in deep sleep and the wall clock can be changed, so either
+   * locks.
+   */
   lockIfIdle(): void {
     const { wallClockMs, uptimeMs } = this.readClocks();
     const idleMs = Math.max(

@@ -8,7 +8,9 @@ export interface StatusStyle {
   icon: IconName;
 }
 
-/** Status is never colour alone. The words are in `enums`, under the same keys. */
+/**
+ * Status is never colour alone. The words are in `enums`, under the same keys.
+ */
 export const STATUS_STYLES = {
   health: {
     healthy: { tone: 'green', icon: 'check-circle-outline' },

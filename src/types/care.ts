@@ -12,10 +12,10 @@ export const CARE_KINDS = ['feeding', 'dose'] as const;
 export type CareKind = (typeof CARE_KINDS)[number];
 
 export const DUNG_TYPES = ['normal', 'loose', 'diarrhoea', 'none'] as const;
-export type DungType = (typeof DUNG_TYPES)[number];
+type DungType = (typeof DUNG_TYPES)[number];
 
 export const INTAKE_PERCENTS = [100, 75, 50, 25, 0] as const;
-export type IntakePercent = (typeof INTAKE_PERCENTS)[number];
+type IntakePercent = (typeof INTAKE_PERCENTS)[number];
 
 export interface CarePlan extends Entity {
   elephantId: string;
@@ -39,7 +39,7 @@ export interface TreatmentCourse extends CarePlan {
   lastDoseTime: LocalTime;
 }
 
-export interface ItemLabel {
+interface ItemLabel {
   itemName: string;
   unit: string;
 }
@@ -122,7 +122,10 @@ export interface PlanScope {
   elephantIds?: readonly string[];
 }
 
-/** The occurrences that count as today's, and the point up to which they are overdue. */
+/**
+ * The occurrences that count as today's, and the point up to which they are
+ * overdue.
+ */
 export interface DueWindow extends Interval {
   overdueAt: Instant;
 }

@@ -19,7 +19,7 @@ export const MOVEMENT_REASONS = [
 export type MovementReason = (typeof MOVEMENT_REASONS)[number];
 
 /** Set on movements that the app derives, as opposed to those entered. */
-export type MovementOrigin = 'opening' | 'count' | 'shortfall' | 'undo';
+type MovementOrigin = 'opening' | 'count' | 'shortfall' | 'undo';
 
 export interface InventoryItem extends NamedRecord {
   category: ItemCategory;

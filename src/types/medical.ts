@@ -8,7 +8,7 @@ export const MEDICAL_RECORD_TYPES = [
   'vaccination',
   'observation',
 ] as const;
-export type MedicalRecordType = (typeof MEDICAL_RECORD_TYPES)[number];
+type MedicalRecordType = (typeof MEDICAL_RECORD_TYPES)[number];
 
 export interface MedicalRecord extends Entity {
   elephantId: string;

@@ -1,10 +1,10 @@
 import type { Entity, Instant } from './common';
 
 export const TASK_PRIORITIES = ['low', 'normal', 'high'] as const;
-export type TaskPriority = (typeof TASK_PRIORITIES)[number];
+type TaskPriority = (typeof TASK_PRIORITIES)[number];
 
 export const TASK_REPEATS = ['never', 'daily', 'weekly', 'monthly'] as const;
-export type TaskRepeat = (typeof TASK_REPEATS)[number];
+type TaskRepeat = (typeof TASK_REPEATS)[number];
 
 export type TaskStatus = 'open' | 'in_progress' | 'done' | 'cancelled';
 

@@ -1,7 +1,12 @@
-/** `toLowerCase` writes it at the end of a word, which a search prefix is not. */
+/**
+ * `toLowerCase` writes it at the end of a word, which a search prefix is not.
+ */
 const GREEK_FINAL_SIGMA = /ς/g;
 
-/** Removes case, accents, curly quotes and repeated spaces, for searching and matching. */
+/**
+ * Removes case, accents, curly quotes and repeated spaces, for searching and
+ * matching.
+ */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')

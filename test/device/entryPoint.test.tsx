@@ -9,7 +9,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 NativeModules.RNBootSplash = { hide: jest.fn(async () => {}) };
-// Without this hook the polyfill assumes a remote debugger and uses `Math.random`.
+// Without this hook the polyfill assumes a remote debugger and uses
+// `Math.random`.
 global.nativeCallSyncHook = jest.fn();
 NativeModules.RNGetRandomValues = {
   getRandomBase64: (byteCount) => randomBytes(byteCount).toString('base64'),

@@ -7,7 +7,10 @@ const RELATIONSHIPS =
 /** Style 1 is Excel's short date. */
 const STYLES = `<styleSheet xmlns="${NAMESPACE}"><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`;
 
-/** An XLSX file laid out as Excel writes it: shared strings, and dates as styled numbers. */
+/**
+ * An XLSX file laid out as Excel writes it: shared strings, and dates as styled
+ * numbers.
+ */
 export function buildWorkbook(rowsBySheetName, { date1904 = false } = {}) {
   const epochMs = date1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30);
   const strings = [];

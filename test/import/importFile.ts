@@ -41,7 +41,10 @@ export async function listRecords(reserve, listName) {
   );
 }
 
-/** Previews and imports. Resolves to the preview, with the list's `records` afterwards. */
+/**
+ * Previews and imports. Resolves to the preview, with the list's `records`
+ * afterwards.
+ */
 export async function importFile(reserve, content, choices) {
   const request = await buildRequest(reserve, content, choices);
   const preview = await previewImport(reserve.services, MANAGER, request);

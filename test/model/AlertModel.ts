@@ -41,7 +41,10 @@ function isWeightLoss(record, { medicalRecord }) {
   return record.weightKg * 100 <= previous?.weightKg * 95;
 }
 
-/** A run of poor feeds is named by the good feed before it. Null for a poor feed on its own. */
+/**
+ * A run of poor feeds is named by the good feed before it. Null for a poor feed
+ * on its own.
+ */
 function findPoorRun({ elephantId, dueAt }, { feedingLog }) {
   const feeds = feedingLog.filter(
     (feed) => feed.elephantId === elephantId && feed.doneAt,
@@ -143,7 +146,10 @@ function listConditions(snapshot, episodeCounts) {
   };
 }
 
-/** Predicts the alerts from the records alone, and checks that each episode has exactly one. */
+/**
+ * Predicts the alerts from the records alone, and checks that each episode has
+ * exactly one.
+ */
 export class AlertModel {
   constructor(original) {
     this.episodeCounts = new Map(original?.episodeCounts);
@@ -175,7 +181,10 @@ export class AlertModel {
     }
   }
 
-  /** An alert goes only with its record, or because a fast clock raised it early. */
+  /**
+   * An alert goes only with its record, or because a fast clock raised it
+   * early.
+   */
   assertRemovals({ before, after, isClockConfirmed }) {
     const cutoffs = getCutoffs(after);
     for (const [key, { kind, refId, deadline, alertId }] of this.judgements) {

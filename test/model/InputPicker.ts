@@ -6,7 +6,10 @@ import {
 } from '../../src/utils/dates';
 import { createId } from '../../src/utils/ids';
 
-/** 01:30 and 02:30 are repeated or skipped by daylight saving in the model's zones. */
+/**
+ * 01:30 and 02:30 are repeated or skipped by daylight saving in the model's
+ * zones.
+ */
 export const TIMES = [
   '00:15',
   '01:30',
@@ -25,7 +28,9 @@ export function buildIdInput(table) {
 /** The reserve has no record that the step could act on. */
 export class NoCandidateError extends Error {}
 
-/** Turns a step's random integers into choices among the records of `snapshot`. */
+/**
+ * Turns a step's random integers into choices among the records of `snapshot`.
+ */
 export class InputPicker {
   constructor(snapshot, integers) {
     this.snapshot = snapshot;
@@ -69,7 +74,10 @@ export class InputPicker {
     return this.pickOne([null, ...this.listIds(table)]);
   }
 
-  /** A row to edit, or the id of a new one. New rows get rarer as the table grows. */
+  /**
+   * A row to edit, or the id of a new one. New rows get rarer as the table
+   * grows.
+   */
   pickRowToSave(table, isEligible) {
     return (
       this.pickOne([null, ...this.listRows(table, isEligible)]) ?? {

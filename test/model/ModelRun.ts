@@ -53,7 +53,10 @@ const INJECTED_ERROR = new Error('disk I/O error');
 
 export const COMMAND_INPUTS = { ...CARE_INPUTS, ...PATROL_INPUTS };
 
-/** Steps that are not commands, in the same form. Each names a method of `ModelRun`. */
+/**
+ * Steps that are not commands, in the same form. Each names a method of
+ * `ModelRun`.
+ */
 export const EVENT_INPUTS = {
   advanceClock: [30, (picker) => picker.pickOne(WAIT_MINUTES)],
   shiftClock: [
@@ -66,7 +69,9 @@ export const EVENT_INPUTS = {
   restoreBackup: [1, () => null],
 };
 
-/** One reserve under random use. Every invariant is checked after every step. */
+/**
+ * One reserve under random use. Every invariant is checked after every step.
+ */
 export class ModelRun {
   models = [new OccurrenceModel(), new AlertModel()];
   /** One entry for each step that ran. */
@@ -164,7 +169,9 @@ export class ModelRun {
     return { status: 'saved', answers: {} };
   }
 
-  /** Fails the statement at `failureIndex` from now on, or none if it is null. */
+  /**
+   * Fails the statement at `failureIndex` from now on, or none if it is null.
+   */
   injectFailure(failureIndex) {
     const { databases } = this.reserve.device;
     databases.statements = [];

@@ -11,7 +11,9 @@ import { assertNone } from './snapshot';
 
 const LONG_JUMP_DAYS = 35;
 
-/** The times at which `plan` runs on `date`, going by the state in `snapshot`. */
+/**
+ * The times at which `plan` runs on `date`, going by the state in `snapshot`.
+ */
 function listPlannedTimes({ byId }, planId, date) {
   const plan = byId.get(planId);
   if (!plan?.active || byId.get(plan.elephantId).lifeStatus !== 'active') {
@@ -38,7 +40,10 @@ function matchesPlan(snapshot, row) {
   );
 }
 
-/** What is logged or due never changes. A day that only a fast clock has reached is not yet history. */
+/**
+ * What is logged or due never changes. A day that only a fast clock has reached
+ * is not yet history.
+ */
 function assertHistoryIsKept({ before, after, name }) {
   const isHistory = ({ dueAt, dueDate, loggedAt }) =>
     (loggedAt && !name.startsWith('undo')) ||
@@ -81,7 +86,10 @@ function assertOccurrencesFollowPlans({ before, after }) {
   );
 }
 
-/** The days that this step filled in. A long jump leaves recorded days as they are. */
+/**
+ * The days that this step filled in. A long jump leaves recorded days as they
+ * are.
+ */
 function listFilledDates({ before, after }) {
   const isLongJump =
     countDaysBetween(before.generatedThrough, after.generatedThrough) >
@@ -100,7 +108,10 @@ function listFilledDates({ before, after }) {
 export class OccurrenceModel {
   constructor(original) {
     this.timeEdits = [...(original?.timeEdits ?? [])];
-    /** The latest local date and time reached. Moving west does not bring back the times before it. */
+    /**
+     * The latest local date and time reached. Moving west does not bring back
+     * the times before it.
+     */
     this.latestLocalTime = original?.latestLocalTime ?? '';
   }
 
@@ -140,7 +151,10 @@ export class OccurrenceModel {
     }
   }
 
-  /** A day gains an occurrence only while it has fewer than the plan has times, not counting times since cut from it. */
+  /**
+   * A day gains an occurrence only while it has fewer than the plan has times,
+   * not counting times since cut from it.
+   */
   assertNoneDoubled({ before, after }, listDay) {
     const getLimit = ({ scheduleId, dueDate }) =>
       after.byId.get(scheduleId).times.length +

@@ -19,7 +19,9 @@ function buildPlanInput(picker, table, category) {
   };
 }
 
-/** For each command by name: its relative frequency, and a builder of its input. */
+/**
+ * For each command by name: its relative frequency, and a builder of its input.
+ */
 export const CARE_INPUTS = {
   saveElephant: [
     8,

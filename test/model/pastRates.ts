@@ -10,7 +10,10 @@ import { assertEqual } from './snapshot';
 const FEEDING_RECORD_COMMANDS = /Occurrence|Round|deleteElephant/;
 const TASK_RECORD_COMMANDS = /Task/;
 
-/** The days that were over, with every feeding past its hour of grace, both before and after the step. */
+/**
+ * The days that were over, with every feeding past its hour of grace, both
+ * before and after the step.
+ */
 function getPastPeriod({ before, after }) {
   const overdueAt = addMilliseconds(
     [before.now, after.now].sort()[0],
@@ -31,7 +34,10 @@ function countCompletion(rows, isDone) {
   return { done: rows.filter(isDone).length, total: rows.length };
 }
 
-/** The report after a step must match the records before it, apart from those that the step addressed. */
+/**
+ * The report after a step must match the records before it, apart from those
+ * that the step addressed.
+ */
 export async function assertPastRatesHold(context, transition) {
   const { before, after, name, input } = transition;
   const period = getPastPeriod(transition);

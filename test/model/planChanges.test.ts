@@ -17,7 +17,8 @@ let reserve;
 let elephant;
 let schedule;
 
-// It is 10:00. The 07:00 feeding is done, and the 18:00 feeding is still to come.
+// It is 10:00. The 07:00 feeding is done, and the 18:00 feeding is still to
+// come.
 beforeEach(async () => {
   reserve = await TestReserve.create();
   ({ elephant, schedule } = await addFedElephant(reserve, {

@@ -6,7 +6,10 @@ const STEP_COUNT = Number(process.env.MODEL_STEPS ?? 3000);
 const FIRST_SEED = Number(process.env.MODEL_SEED ?? 1);
 const TIMEOUT_MS = 120_000 + 200 * STEP_COUNT;
 
-/** Resolves to the log of the steps. A failure names its seed and lists the steps before it. */
+/**
+ * Resolves to the log of the steps. A failure names its seed and lists the
+ * steps before it.
+ */
 async function runScenario(seed) {
   const [{ startAt, steps }] = fc.sample(scenario, { seed, numRuns: 1 });
   const run = await ModelRun.create(startAt);

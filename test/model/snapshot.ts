@@ -4,7 +4,10 @@ const OCCURRENCE_COLUMNS =
   'id scheduleId elephantId itemId qty dueDate dueTime dueAt doneAt skipped loggedAt';
 const PLAN_COLUMNS = 'id elephantId itemId qty times active';
 
-/** Alert markers and episode counters are left out, so that the invariants cannot lean on them. */
+/**
+ * Alert markers and episode counters are left out, so that the invariants
+ * cannot lean on them.
+ */
 const COLUMNS_BY_TABLE = {
   alert: 'id kind refId groupId groupSize',
   carcass: 'id',
@@ -41,7 +44,9 @@ function selectTable([table, columns]) {
 
 const SNAPSHOT_SQL = `SELECT json_object(${Object.entries(COLUMNS_BY_TABLE).map(selectTable)}) AS json`;
 
-/** The rows of each table in order of insertion, with the time of the reading. */
+/**
+ * The rows of each table in order of insertion, with the time of the reading.
+ */
 export function readSnapshot(reserve) {
   const tables = JSON.parse(reserve.selectRows(SNAPSHOT_SQL)[0].json);
   const now = reserve.clock.getNow();
@@ -65,7 +70,9 @@ export function isOpenTask({ status }) {
   return status === 'open' || status === 'in_progress';
 }
 
-/** Throws with the offending rows. It is far cheaper than `expect` in a loop. */
+/**
+ * Throws with the offending rows. It is far cheaper than `expect` in a loop.
+ */
 export function assertNone(description, rows) {
   if (rows.length > 0) {
     throw new Error(`${description}: ${JSON.stringify(rows.slice(0, 5))}`);

@@ -3,7 +3,9 @@ import { COMMAND_INPUTS, EVENT_INPUTS } from './ModelRun';
 
 const STEPS_PER_RUN = 250;
 
-/** Each is a few days before a daylight-saving change, a leap day or a new year. */
+/**
+ * Each is a few days before a daylight-saving change, a leap day or a new year.
+ */
 const START_INSTANTS = [
   '2027-03-11T05:00:00.000Z',
   '2027-03-25T05:00:00.000Z',

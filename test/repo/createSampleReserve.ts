@@ -7,7 +7,9 @@ import { completeOccurrence } from '../../src/services/care/logCommands';
 import { listRoundOccurrences } from '../../src/services/care/queries';
 import { TestReserve } from '../support/TestReserve';
 
-/** A generated reserve of a few days. `size` overrides parts of the small size. */
+/**
+ * A generated reserve of a few days. `size` overrides parts of the small size.
+ */
 export async function createSampleReserve({ device, size } = {}) {
   const reserve = new TestReserve(device);
   const { storage, database } = reserve.services;
@@ -22,7 +24,10 @@ export async function createSampleReserve({ device, size } = {}) {
   return { reserve, samples: await SampleReserve.load(reserve.services) };
 }
 
-/** A reserve in which every paged query sample has several rows, some with equal times. */
+/**
+ * A reserve in which every paged query sample has several rows, some with equal
+ * times.
+ */
 export async function createPopulatedReserve() {
   const fixture = await createSampleReserve({
     size: { dayCount: 8, activity: 5, fenceCount: 60 },

@@ -1,4 +1,7 @@
-/** Tables whose size follows the reserve's size. Every other table grows with time. */
+/**
+ * Tables whose size follows the reserve's size. Every other table grows with
+ * time.
+ */
 const BOUNDED_TABLES = [
   'draft',
   'elephant',
@@ -13,7 +16,8 @@ const BOUNDED_TABLES = [
 const TABLE_ACCESS_PATTERN = /^(?:SCAN|SEARCH) (\w+)(?:.* INDEX (\w+))?/;
 
 function explainStatement(reserve, text) {
-  // An INSERT's plan lists child table scans that run only after a foreign key violation.
+  // An INSERT's plan lists child table scans that run only after a foreign key
+  // violation.
   const isInsert = /^\s*INSERT/.test(text);
   reserve.selectRows(`PRAGMA foreign_keys = ${isInsert ? 'OFF' : 'ON'}`);
   const params = Array.from(text.matchAll(/\?/g), () => '');
@@ -44,8 +48,9 @@ function isGrowingTable(reserve, text, alias) {
 }
 
 /**
- * The plan steps of the statement `text` that read a whole growing table. A step
- * is bounded by an index range, by a partial index, or by a LIMIT in index order.
+ * The plan steps of the statement `text` that read a whole growing table. A
+ * step is bounded by an index range, by a partial index, or by a LIMIT in index
+ * order.
  */
 export function listUnboundedScans(reserve, text) {
   const steps = explainStatement(reserve, text);

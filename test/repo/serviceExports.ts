@@ -3,7 +3,9 @@ import { join } from 'node:path';
 
 const SERVICES_DIRECTORY = join(__dirname, '../../src/services');
 
-/** The [name, value] pairs exported by the service modules whose path matches. */
+/**
+ * The [name, value] pairs exported by the service modules whose path matches.
+ */
 export function listServiceExports(pathPattern) {
   return fs
     .readdirSync(SERVICES_DIRECTORY, { recursive: true })

@@ -30,7 +30,10 @@ async function trackWrite(reserve, job) {
   };
 }
 
-/** The tables that SQLite's program for `text` opens, directly or through an index. */
+/**
+ * The tables that SQLite's program for `text` opens, directly or through an
+ * index.
+ */
 function listOpenedTables(reserve, text) {
   const params = Array.from(text.matchAll(/\?/g), () => '');
   return reserve

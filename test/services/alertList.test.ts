@@ -11,7 +11,9 @@ import { TestReserve } from '../support/TestReserve';
 
 let reserve;
 
-/** A critical incident at 06:00, then a group of two overdue feedings at noon. */
+/**
+ * A critical incident at 06:00, then a group of two overdue feedings at noon.
+ */
 beforeEach(async () => {
   reserve = await TestReserve.create();
   await addFedElephant(reserve, { times: ['07:00', '10:00'] });

@@ -36,7 +36,9 @@ const TODAY = '2027-03-29';
 
 let reserve;
 
-/** The minute before the period, its first, its last, and the minute after it. */
+/**
+ * The minute before the period, its first, its last, and the minute after it.
+ */
 function listBoundaryInstants() {
   return [
     toInstant(DAY_BEFORE, '23:59'),
@@ -46,7 +48,10 @@ function listBoundaryInstants() {
   ];
 }
 
-/** Of the period's six feedings of 4 kg, three are done, one skipped, one undone and one missed. */
+/**
+ * Of the period's six feedings of 4 kg, three are done, one skipped, one undone
+ * and one missed.
+ */
 async function logFeedings(schedule) {
   const feedOnTime = (date, time) =>
     markDone(reserve, toOccurrenceKey(schedule, time, date), {
@@ -88,7 +93,10 @@ async function addIncidentsAndTasks() {
   await addTask(reserve, { assigneeId, dueAt: toInstant(TODAY, '17:00') });
 }
 
-/** Three deaths: a carcass with a status change, a carcass alone and a status change alone. */
+/**
+ * Three deaths: a carcass with a status change, a carcass alone and a status
+ * change alone.
+ */
 async function addPopulation() {
   await addElephant(reserve, { sex: 'F', birthDate: DAY_BEFORE });
   await addElephant(reserve, { sex: 'M', birthDate: PERIOD.to });
@@ -116,7 +124,9 @@ async function addPopulation() {
   }
 }
 
-/** Leaves the clock at 01:29 on `TODAY`, 59 minutes after a feeding fell due. */
+/**
+ * Leaves the clock at 01:29 on `TODAY`, 59 minutes after a feeding fell due.
+ */
 async function buildKnownReserve() {
   const device = createInMemoryDevice();
   device.clock.now = toInstant(DAY_BEFORE, '00:05');

@@ -142,7 +142,10 @@ test.each([
   },
 );
 
-/** Flips one byte of each page in turn, and resolves to the offsets that were not refused. */
+/**
+ * Flips one byte of each page in turn, and resolves to the offsets that were
+ * not refused.
+ */
 async function listAcceptedOffsets(file, getOffsetInPage) {
   const pageCount = fs.statSync(file.path).size / PAGE_SIZE;
   const acceptedOffsets = [];

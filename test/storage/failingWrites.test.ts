@@ -32,7 +32,9 @@ describe('a failure of each statement in turn', () => {
     }));
   });
 
-  /** Resolves to the result, and to the statements before the one that failed. */
+  /**
+   * Resolves to the result, and to the statements before the one that failed.
+   */
   async function runWithFailure(command, input, failureIndex) {
     const statements = [];
     onStep = (text) => {

@@ -19,7 +19,10 @@ beforeEach(async () => {
   await phone.stopApp();
 });
 
-/** Runs `job`, and resolves to a copy of the phone for each state that its files passed through. */
+/**
+ * Runs `job`, and resolves to a copy of the phone for each state that its files
+ * passed through.
+ */
 async function listKilledPhones(job) {
   const copies = [];
   let previousHashes;
@@ -50,7 +53,10 @@ async function readAfterStart(copy) {
   };
 }
 
-/** Starts each phone, and resolves to the outcomes in order, without adjacent repeats. */
+/**
+ * Starts each phone, and resolves to the outcomes in order, without adjacent
+ * repeats.
+ */
 async function listOutcomes(copies) {
   const outcomes = [];
   for (const copy of copies) {

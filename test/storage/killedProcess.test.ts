@@ -8,7 +8,10 @@ import { TestPhone } from './support/TestPhone';
 const KILL_COUNT = 50;
 const TIMEOUT_MS = 600_000;
 
-/** Kills the child `delayMs` after its first save, and resolves to the ids that it acknowledged. */
+/**
+ * Kills the child `delayMs` after its first save, and resolves to the ids that
+ * it acknowledged.
+ */
 async function killAmidSaves({ directory, clock }, delayMs) {
   const script = join(__dirname, 'support/saveUntilKilled.ts');
   const child = spawn(

@@ -11,7 +11,9 @@ import { createSampleReserve } from '../repo/createSampleReserve';
 import { createFileDevice } from '../support/createTestDevice';
 import { LOCKED_MANAGER, MANAGER } from '../support/TestReserve';
 
-/** `pin` asks for the PIN. A manager who has just entered it may do everything. */
+/**
+ * `pin` asks for the PIN. A manager who has just entered it may do everything.
+ */
 const EXPECTED_ANSWERS = `
   action                 ranger  locked  manager
   completeOccurrence     yes     pin     yes

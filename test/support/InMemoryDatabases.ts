@@ -1,9 +1,14 @@
 import { openEngine, runStatement } from '../../dev/node/sqlcipher';
 import { createFileTransfers } from '../../src/device/sqlcipherFiles';
 
-/** Real SQLCipher in memory. The app's own `Repo` on top of it is the in-memory `Repo`. */
+/**
+ * Real SQLCipher in memory. The app's own `Repo` on top of it is the in-memory
+ * `Repo`.
+ */
 export class InMemoryDatabases {
-  /** The switch that makes a statement throw: return the error, or undefined. */
+  /**
+   * The switch that makes a statement throw: return the error, or undefined.
+   */
   getFailure = (_text) => undefined;
   /** The text of every statement run so far. */
   statements = [];

@@ -18,7 +18,9 @@ class RefusalError extends Error {
   }
 }
 
-/** Resolves to the result that refused a save, and throws if the save succeeded. */
+/**
+ * Resolves to the result that refused a save, and throws if the save succeeded.
+ */
 export async function getRefusal(pendingSave) {
   try {
     await pendingSave;

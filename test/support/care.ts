@@ -40,7 +40,10 @@ export function listDueTimes(reserve, table = 'feedingLog') {
     .map(({ dueDate, dueTime }) => `${dueDate.slice(5)} ${dueTime}`);
 }
 
-/** Adds Tembeli, 100 kg of hay and a schedule, by default of 4 kg daily at 07:00. */
+/**
+ * Adds Tembeli, 100 kg of hay and a schedule, by default of 4 kg daily at
+ * 07:00.
+ */
 export async function addFedElephant(reserve, scheduleOverrides, options) {
   const elephant = await addElephant(reserve);
   const hay = await addItem(reserve);

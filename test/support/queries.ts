@@ -24,7 +24,10 @@ export async function listColumn(reserve, column, query, ...args) {
   return rows.map((row) => row[column]);
 }
 
-/** The quantity in the item's unit. Also asserts that it equals the sum of the movements. */
+/**
+ * The quantity in the item's unit. Also asserts that it equals the sum of the
+ * movements.
+ */
 export async function getStock(reserve, { id }) {
   const { qty } = await reserve.runQuery(findItem, id);
   const deltas = await listColumn(reserve, 'delta', listStockMovements, id);

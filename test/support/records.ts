@@ -24,7 +24,10 @@ import { createId } from '../../src/utils/ids';
 
 const commandsByValues = new WeakMap();
 
-/** Returns a function that saves a record over default form values, and resolves to those values. */
+/**
+ * Returns a function that saves a record over default form values, and resolves
+ * to those values.
+ */
 function defineFactory(command, buildDefaults) {
   return async (reserve, overrides = {}, options = {}) => {
     const values = {
@@ -38,7 +41,10 @@ function defineFactory(command, buildDefaults) {
   };
 }
 
-/** Saves a form again with `changes`. `values` is what an `add` function resolved to. */
+/**
+ * Saves a form again with `changes`. `values` is what an `add` function
+ * resolved to.
+ */
 export function editRecord(reserve, values, changes, options) {
   return reserve.saveCommand(
     commandsByValues.get(values),

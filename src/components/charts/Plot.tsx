@@ -26,8 +26,11 @@ interface Props {
   children(area: PlotArea): ReactNode;
 }
 
-/** Round whole values that enclose `min` and `max` in about four steps, highest first. */
-export function listAxisTicks(min: number, max: number): number[] {
+/**
+ * Round whole values that enclose `min` and `max` in about four steps, highest
+ * first.
+ */
+function listAxisTicks(min: number, max: number): number[] {
   const roughStep = Math.max(1, (max - min) / 4);
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step =

@@ -40,7 +40,8 @@ export const DialogHost = observer(function CurrentDialog() {
   // On iOS the native modal is still on screen when `onModalHide` fires.
   const hiddenEvent = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
-  // Unmounting means a rendering error, which the open dialog could repeat on retry.
+  // Unmounting means a rendering error, which the open dialog could repeat on
+  // retry.
   useEffect(
     () => () => {
       dialogs.close(null);

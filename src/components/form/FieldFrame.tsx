@@ -13,7 +13,10 @@ import { AlertText } from '../AlertText';
 import { Text } from '../Text';
 import type { FieldLabelProps } from './useField';
 
-/** Scrolls an invalid field into view. The function changes at each failed submit. */
+/**
+ * Scrolls an invalid field into view. The function changes at each failed
+ * submit.
+ */
 export const FieldRevealContext = createContext<((field: View) => void) | null>(
   null,
 );

@@ -10,7 +10,9 @@ import { SPACE } from '../../theme/metrics';
 import { ScrollBody } from '../page/ScrollBody';
 import { FieldRevealContext } from './FieldFrame';
 
-/** Scrolling fields. After a failed submit it scrolls to the first invalid one. */
+/**
+ * Scrolling fields. After a failed submit it scrolls to the first invalid one.
+ */
 export function FormBody<Values extends FieldValues>({
   control,
   children,

@@ -28,7 +28,10 @@ interface Props<Values extends FieldValues> {
   isList?: boolean;
 }
 
-/** A form screen: docked Cancel and Save, a draft, and a question before losing changes. */
+/**
+ * A form screen: docked Cancel and Save, a draft, and a question before losing
+ * changes.
+ */
 export function FormPage<Values extends FieldValues>({
   form,
   title,

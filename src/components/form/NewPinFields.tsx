@@ -24,7 +24,8 @@ export function NewPinFields<Values extends PinValues>({
   control: Control<Values>;
   label: string;
 }): ReactElement {
-  // `Control` is invariant, although these fields touch only their own two values.
+  // `Control` is invariant, although these fields touch only their own two
+  // values.
   const pinControl = control as unknown as Control<PinValues>;
   return (
     <>

@@ -31,7 +31,8 @@ export function PhotoField<Values extends FieldValues>({
   const isFull = maxCount > 1 && photoUris.length >= maxCount;
 
   async function addPhoto(source: PhotoSource): Promise<void> {
-    // Android may kill the app behind the camera, so the draft is written first.
+    // Android may kill the app behind the camera, so the draft is written
+    // first.
     const draftId = await draft?.save();
     if (!draftId) {
       return;

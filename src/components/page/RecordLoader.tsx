@@ -57,7 +57,9 @@ export function RecordLoader<Row>({
   return state.data ? children(state.data) : <UnavailablePage state={state} />;
 }
 
-/** For a form that edits the record `id`, or creates one if there is no `id`. */
+/**
+ * For a form that edits the record `id`, or creates one if there is no `id`.
+ */
 export function OptionalRecordLoader<Row>({
   query,
   id,

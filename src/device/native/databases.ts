@@ -9,7 +9,10 @@ import { createFileTransfers } from '../sqlcipherFiles';
 import { listDirectory, nativeFiles } from './files';
 import { openConnection } from './sqliteDriver';
 
-/** The main file comes last, so an interrupted removal leaves no orphaned journal. */
+/**
+ * The main file comes last, so an interrupted removal leaves no orphaned
+ * journal.
+ */
 const FILE_SUFFIXES = ['-journal', '-wal', '-shm', ''];
 const PROBE_DATABASE = 'cipher-probe.db';
 /** The probe database holds no data, so its key protects nothing. */
@@ -56,7 +59,10 @@ async function renameDatabase(name: string, newName: string): Promise<void> {
   }
 }
 
-/** An unpatched driver ignores the key, and Android then deletes an encrypted file as corrupt. */
+/**
+ * An unpatched driver ignores the key, and Android then deletes an encrypted
+ * file as corrupt.
+ */
 async function assertDriverEncrypts(): Promise<void> {
   await removeDatabase(PROBE_DATABASE);
   const connection = await openConnection(PROBE_DATABASE, PROBE_KEY);

@@ -42,7 +42,8 @@ async function copyToCache({
   if (size !== 0) {
     throw new Error(copy.copyError);
   }
-  // Android refuses to copy an empty file, but the caller must judge its contents.
+  // Android refuses to copy an empty file, but the caller must judge its
+  // contents.
   const path = await nativeFiles.createTemporaryPath(COPY_FILE_NAME);
   await nativeFiles.appendBytes(path, new Uint8Array());
   return path;

@@ -22,7 +22,10 @@ const PHOTO_FILE_PATTERN = new RegExp(
   'i',
 );
 
-/** This port's directories and the document picker's. Other cache entries are the system's. */
+/**
+ * This port's directories and the document picker's. Other cache entries are
+ * the system's.
+ */
 const DOCUMENT_DIRECTORY_PATTERN = new RegExp(`^${UUID_PATTERN}$|-Inbox$`, 'i');
 
 export async function listDirectory(directory: string): Promise<string[]> {

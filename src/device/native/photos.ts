@@ -14,7 +14,10 @@ import {
 } from '../ports';
 import { removePhotoFiles } from './files';
 
-/** A quality below 1 makes the picker encode the photo anew, which drops its GPS position. */
+/**
+ * A quality below 1 makes the picker encode the photo anew, which drops its GPS
+ * position.
+ */
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   maxWidth: MAX_PHOTO_SIZE,
@@ -53,7 +56,8 @@ function toPhotoResult({
       `Could not resize the photo: type=${type}, width=${width}, height=${height}`,
     );
   }
-  // iOS reports `image/jpg`, and Android keeps the source's type for a file that it wrote as JPEG.
+  // iOS reports `image/jpg`, and Android keeps the source's type for a file
+  // that it wrote as JPEG.
   const mimeType =
     type === 'image/png' || type === 'image/gif' ? type : 'image/jpeg';
   return { status: 'selected', dataUri: `data:${mimeType};base64,${base64}` };

@@ -5,7 +5,8 @@ import SQLite, {
 import type { SqlConnection } from '../ports';
 import { toRawKey } from '../sqlcipherFiles';
 
-// The published types give these callbacks a transaction argument that they do not receive.
+// The published types give these callbacks a transaction argument that they do
+// not receive.
 declare module 'react-native-sqlite-storage' {
   interface SQLiteDatabase {
     executeSql(
@@ -22,7 +23,8 @@ function toConnection(database: SQLiteDatabase): SqlConnection {
   return {
     execute: (text, params = []) =>
       new Promise((resolve, reject) => {
-        // The driver would queue the statement for the next database of this name.
+        // The driver would queue the statement for the next database of this
+        // name.
         if (isClosed) {
           throw new Error(`The connection to ${database.dbname} is closed`);
         }
@@ -45,8 +47,9 @@ function toConnection(database: SQLiteDatabase): SqlConnection {
 }
 
 /**
- * Uses the driver's callbacks. In its promise mode `openDatabase` resolves before
- * the file is open, and after a failed open the first statement never settles.
+ * Uses the driver's callbacks. In its promise mode `openDatabase` resolves
+ * before the file is open, and after a failed open the first statement never
+ * settles.
  */
 export function openConnection(
   name: string,

@@ -124,13 +124,13 @@ export class ElephantRepo extends Table<Elephant> {
       {
         select: sql`
           SELECT ${SUMMARY_COLUMNS},
-            instr('critical injured sick monitor', healthStatus) AS gravityRank
+            instr('critical injured sick monitor', healthStatus) AS severityRank
           FROM elephant`,
         where: [
           IS_ACTIVE,
           sql`healthStatus IN ('critical', 'injured', 'sick', 'monitor')`,
         ],
-        orderBy: ['gravityRank', 'sortKey', 'id'],
+        orderBy: ['severityRank', 'sortKey', 'id'],
       },
       request,
     );

@@ -4,10 +4,12 @@ import { joinConditions, selectName, Sql, sql } from './sql';
 import type { SqlExecutor } from './SqlExecutor';
 import type { ColumnType, UntypedTableDefinition } from './TableDefinition';
 
-export type CsvRow = (string | number | null)[];
+type CsvRow = (string | number | null)[];
 
-/** One entity's CSV. Its rows are read by rowid range, which bounds each read. */
-export interface CsvSource {
+/**
+ * One entity's CSV. Its rows are read by rowid range, which bounds each read.
+ */
+interface CsvSource {
   fileName: string;
   headers: string[];
   firstRowId: number;
@@ -78,7 +80,9 @@ export class ExportRepo {
     private readonly definitions: readonly UntypedTableDefinition[],
   ) {}
 
-  /** One source per table definition that has `csv`. A null period is all dates. */
+  /**
+   * One source per table definition that has `csv`. A null period is all dates.
+   */
   async listSources(period: Period | null): Promise<CsvSource[]> {
     const sources: CsvSource[] = [];
     for (const definition of this.definitions) {

@@ -28,7 +28,10 @@ const DEFINITION: TableDefinition<InventoryItem> = {
   csv: { fileName: 'inventory_items' },
 };
 
-/** Today's pending doses of the course aliased `course`, plus those of later days. */
+/**
+ * Today's pending doses of the course aliased `course`, plus those of later
+ * days.
+ */
 function countRemainingDoses(today: LocalDate): Sql {
   return sql`(
     (SELECT count(*) FROM dose
@@ -114,7 +117,9 @@ export class InventoryItemRepo extends Table<InventoryItem> {
       WHERE deleted = 0 ORDER BY category, sortKey`);
   }
 
-  /** The ids, among `ids`, that an active schedule or an unfinished course uses. */
+  /**
+   * The ids, among `ids`, that an active schedule or an unfinished course uses.
+   */
   listIdsWithActivePlans(
     ids: readonly string[],
     today: LocalDate,

@@ -38,7 +38,8 @@ function matchScope(
 }
 
 function selectSlots(slots: readonly TimeSlot[]): Sql {
-  // LIMIT stops the planner from flattening this and parsing JSON per output row.
+  // LIMIT stops the planner from flattening this and parsing JSON per output
+  // row.
   return sql`(
     SELECT value ->> 'dueDate' AS dueDate, value ->> 'dueTime' AS dueTime,
       value ->> 'dueAt' AS dueAt, value ->> 'weekday' AS weekday
@@ -61,7 +62,10 @@ export class OccurrenceGenerator {
       JOIN json_each(plan.times) ORDER BY value`);
   }
 
-  /** `slots` is in time order. A slot that has an occurrence, or a moved one, gets none. */
+  /**
+   * `slots` is in time order. A slot that has an occurrence, or a moved one,
+   * gets none.
+   */
   async insertOccurrences(
     slots: readonly TimeSlot[],
     scope: PlanScope,
@@ -102,7 +106,10 @@ export class OccurrenceGenerator {
       WHERE ${this.table}.id = source.key AND movedTo IS NOT source.value`);
   }
 
-  /** Removes the pending occurrences in `period`, or only those due after `after`. */
+  /**
+   * Removes the pending occurrences in `period`, or only those due after
+   * `after`.
+   */
   removePending(
     period: Period,
     scope: PlanScope,
@@ -132,7 +139,9 @@ export class OccurrenceGenerator {
       WHERE dueDate BETWEEN ${period.from} AND ${period.to} AND dueAt > ${now}`);
   }
 
-  /** Moves pending occurrences that are not yet due to the instants in `slots`. */
+  /**
+   * Moves pending occurrences that are not yet due to the instants in `slots`.
+   */
   updateDueInstants(slots: readonly TimeSlot[], now: Instant): Promise<void> {
     const { table } = this;
     return this.db.execute(sql`

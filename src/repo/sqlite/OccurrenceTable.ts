@@ -30,7 +30,10 @@ export const OCCURRENCE_COLUMNS: TableDefinition<Occurrence>['columns'] = {
   loggedAt: 'internal',
 };
 
-/** Null once an occurrence is logged. Spelled as in the round index, which then covers it. */
+/**
+ * Null once an occurrence is logged. Spelled as in the round index, which then
+ * covers it.
+ */
 export const PENDING_DUE_AT = sql`iif(loggedAt IS NULL, dueAt, NULL)`;
 
 export const DONE_COUNT = sql`count(*) - count(${PENDING_DUE_AT}) - sum(skipped)`;

@@ -56,7 +56,9 @@ export class ReportRepo {
     return items.filter((item) => item.usedQty > 0 || item.lostQty > 0);
   }
 
-  /** A death counts once: by its carcass record or else by its status change. */
+  /**
+   * A death counts once: by its carcass record or else by its status change.
+   */
   countVitalEvents({ from, to }: Period): Promise<VitalCounts> {
     const inPeriod = sql`BETWEEN ${from} AND ${to}`;
     return this.db.selectOne(sql`

@@ -6,7 +6,9 @@ import { joinConditions, joinSql, selectName, Sql, sql } from './sql';
 import type { SqlExecutor } from './SqlExecutor';
 import { matchStaff } from './StaffRepo';
 
-/** Rows of `table` in which each word of `search` starts a word, newest first. */
+/**
+ * Rows of `table` in which each word of `search` starts a word, newest first.
+ */
 function selectFromFullText(
   table: string,
   search: string,

@@ -27,7 +27,10 @@ const DEFINITION: TableDefinition<StockMovement> = {
   csv: { fileName: 'stock_movements', periodInstant: 'at' },
 };
 
-/** What the item aliased `item` used or lost at the instants that match `timeCondition`. */
+/**
+ * What the item aliased `item` used or lost at the instants that match
+ * `timeCondition`.
+ */
 export function selectOutflow(
   column: 'usedQty' | 'lostQty',
   timeCondition: Sql,

@@ -70,7 +70,10 @@ export class Table<Row extends Entity> {
     return this.updateMany([{ ...changes, id }]);
   }
 
-  /** Gives every row the same changes. They must not touch a derived column's source. */
+  /**
+   * Gives every row the same changes. They must not touch a derived column's
+   * source.
+   */
   async updateByIds(
     ids: readonly string[],
     changes: Partial<Row>,

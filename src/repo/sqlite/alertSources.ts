@@ -6,14 +6,16 @@ import { selectName, type Sql, sql } from './sql';
  * row of `table`. A pass copies `episode` into the `marker` column, which takes
  * the row out of the index `unalerted_<kind>` until its next episode.
  */
-export interface AlertSource {
+interface AlertSource {
   table: string;
   /** Must include the terms of the index's WHERE clause, spelled the same. */
   condition: string;
   matchCutoff?(cutoffs: AlertCutoffs): Sql;
   marker: string;
   episode: string;
-  /** A further test, too costly for an index. Rows that fail it are only marked. */
+  /**
+   * A further test, too costly for an index. Rows that fail it are only marked.
+   */
   filter?: string;
   /** Defaults to the row's id and its episode. */
   dedupeKey?: string;
@@ -53,7 +55,10 @@ function buildOverdueSource(
   };
 }
 
-/** A column of the same elephant's nearest logged feeding in one direction, the poorest of a tie. */
+/**
+ * A column of the same elephant's nearest logged feeding in one direction, the
+ * poorest of a tie.
+ */
 function selectNeighbourFeeding(
   column: string,
   direction: '<' | '>',

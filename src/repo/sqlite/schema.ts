@@ -7,7 +7,8 @@ import { runTransaction } from './transaction';
 export const APPLICATION_ID = 0x5455534b;
 
 const CONNECTION_PRAGMAS = [
-  // With enforcement on, a migration that rebuilds a table would cascade its DROP.
+  // With enforcement on, a migration that rebuilds a table would cascade its
+  // DROP.
   'PRAGMA foreign_keys = OFF',
   'PRAGMA synchronous = FULL',
   'PRAGMA secure_delete = ON',

@@ -41,7 +41,9 @@ function encodeValue(value: SqlValue): Sql {
   }
 }
 
-/** Template tag that binds each interpolated value and inlines `Sql` fragments. */
+/**
+ * Template tag that binds each interpolated value and inlines `Sql` fragments.
+ */
 export function sql(strings: readonly string[], ...values: SqlValue[]): Sql {
   let text = strings[0] ?? '';
   const params: string[] = [];

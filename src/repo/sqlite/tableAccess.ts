@@ -17,7 +17,10 @@ function cacheByStatement(listTables: TableLister): TableLister {
   };
 }
 
-/** The name that `namePattern` captures in each schema statement that matches `pattern`. */
+/**
+ * The name that `namePattern` captures in each schema statement that matches
+ * `pattern`.
+ */
 function listSchemaNames(pattern: RegExp, namePattern: RegExp): string[] {
   return MIGRATIONS.flat()
     .filter((statement) => pattern.test(statement))

@@ -89,7 +89,10 @@ export class CellParser {
     );
   }
 
-  /** The number in the field's own unit, or null if the cell has an unknown unit. */
+  /**
+   * The number in the field's own unit, or null if the cell has an unknown
+   * unit.
+   */
   private readMeasurement(cell: Cell, column: MappedColumn): number | null {
     const { unit } = splitUnit(String(cell));
     const factor = unit
@@ -183,7 +186,9 @@ export class CellParser {
     return /^\d\d?$/.test(text) ? this.readTwoDigitBirth(text) : null;
   }
 
-  /** "12" is an age or the year 2012. "7" can only be an age, and "07" a year. */
+  /**
+   * "12" is an age or the year 2012. "7" can only be an age, and "07" a year.
+   */
   private readTwoDigitBirth(text: string): number | null {
     const keepIfPossible = (birthYear: number): number | null =>
       validateBirth({ birthYear, birthDate: null }, this.today).birthYear

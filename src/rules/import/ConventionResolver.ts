@@ -9,8 +9,8 @@ export interface Reading<Value> {
 }
 
 /**
- * Chooses between the two readings of cells such as 03/04/2027 and 3,500. A cell
- * with a single reading is evidence for its convention. Without consistent
+ * Chooses between the two readings of cells such as 03/04/2027 and 3,500. A
+ * cell with a single reading is evidence for its convention. Without consistent
  * evidence, the user is asked once.
  */
 export class ConventionResolver {
@@ -19,12 +19,17 @@ export class ConventionResolver {
 
   constructor(private readonly answers: Conventions) {}
 
-  /** True once a cell had two readings, which later evidence may have decided. */
+  /**
+   * True once a cell had two readings, which later evidence may have decided.
+   */
   get hasAmbiguity(): boolean {
     return this.ambiguities.size > 0;
   }
 
-  /** Returns null if no reading has a value, and the first reading while undecided. */
+  /**
+   * Returns null if no reading has a value, and the first reading while
+   * undecided.
+   */
   chooseReading<Value extends string | number>(
     key: ConventionKey,
     text: string,

@@ -53,7 +53,10 @@ export class PlanContext {
     });
   }
 
-  /** Refuses each row for which `validate` returns errors, and returns the others. */
+  /**
+   * Refuses each row for which `validate` returns errors, and returns the
+   * others.
+   */
   async filterValidRows<Row extends ImportRow>(
     rows: readonly Row[],
     validate: (row: Row) => FieldErrors,

@@ -11,7 +11,10 @@ function includesLines(text: string, lines: string): boolean {
   return `\n${text}\n`.includes(`\n${lines}\n`);
 }
 
-/** Stored notes that already include the row's notes stay, and no line is added twice. */
+/**
+ * Stored notes that already include the row's notes stay, and no line is added
+ * twice.
+ */
 function buildNotes({
   values,
   noteLines,
@@ -28,7 +31,10 @@ function buildNotes({
   return [notes, ...newLines].join('\n').trim();
 }
 
-/** Defaults and substitutes apply to a new record only, so they replace no stored value. */
+/**
+ * Defaults and substitutes apply to a new record only, so they replace no
+ * stored value.
+ */
 function completeValues(
   list: ImportList,
   row: MatchedRow<NamedRecord>,
@@ -52,7 +58,10 @@ function completeValues(
   return values;
 }
 
-/** Passes each row through its form's schema, on top of the form's initial values. */
+/**
+ * Passes each row through its form's schema, on top of the form's initial
+ * values.
+ */
 export async function buildCandidates<Stored extends NamedRecord, Fields>(
   context: PlanContext,
   form: ImportForm<Stored, Fields>,

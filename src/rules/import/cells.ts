@@ -26,7 +26,10 @@ export function hasContent(cell: Cell): boolean {
   return String(cell).trim() !== '';
 }
 
-/** True for the replacement character, or a control character that is not white space. */
+/**
+ * True for the replacement character, or a control character that is not white
+ * space.
+ */
 export function isGarbled(cell: Cell): boolean {
   return /\ufffd|[^\s -\uffff]/.test(String(cell));
 }

@@ -15,7 +15,9 @@ export function formatFieldText(
   return field?.choices?.find(({ value }) => value === text)?.label ?? text;
 }
 
-/** The fields that the row sets on a new record, or changes on an existing one. */
+/**
+ * The fields that the row sets on a new record, or changes on an existing one.
+ */
 export function listChangedFields(
   list: ImportList,
   { fields, existing }: AnyCandidate,

@@ -6,7 +6,9 @@ import type { Cell, ImportField, ImportList } from './types';
 
 const MAX_HEADING_LENGTH = 80;
 
-/** Words that a heading means the same without, as in "Est. age" and "Tag no.". */
+/**
+ * Words that a heading means the same without, as in "Est. age" and "Tag no.".
+ */
 const IGNORED_WORDS = new Set(
   splitTerms(`elephant, animal, individual, s, est, estimated, approx,
     approximate, current, no, nr, num, number, in`),
@@ -18,7 +20,9 @@ const GENERIC_WORDS = new Set(
     description, details, note, notes, comment, comments, remarks`),
 );
 
-/** Ranks a match that ignores a word just after the exact match of that heading. */
+/**
+ * Ranks a match that ignores a word just after the exact match of that heading.
+ */
 const INEXACT_RANK_OFFSET = 0.5;
 
 function toHeadingKey(heading: Cell): string {
@@ -59,7 +63,10 @@ function rankFields(
   });
 }
 
-/** The field name of each column. A field goes to the column that matches it best. */
+/**
+ * The field name of each column. A field goes to the column that matches it
+ * best.
+ */
 export function matchColumns(
   header: readonly Cell[],
   list: ImportList,
@@ -102,7 +109,7 @@ export function scoreHeader(header: readonly Cell[], list: ImportList): number {
   );
 }
 
-export interface HeaderRow {
+interface HeaderRow {
   index: number;
   matchCount: number;
   cellCount: number;
@@ -126,7 +133,8 @@ export function findHeaderRow(rows: readonly Cell[][]): HeaderRow {
   const maxCellCount = Math.max(
     ...candidates.map(({ cellCount }) => cellCount),
   );
-  // A title such as "Staff" matches one heading, but is narrower than the table.
+  // A title such as "Staff" matches one heading, but is narrower than the
+  // table.
   const [header] = candidates
     .filter((row) => row.matchCount > 1 || row.cellCount > maxCellCount / 2)
     .sort(

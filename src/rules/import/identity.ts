@@ -6,7 +6,10 @@ export function getFieldText(record: object, fieldName: string): string {
   return String((record as Record<string, unknown>)[fieldName] ?? '');
 }
 
-/** Fills a missing name from the alias, and a missing unique alias from the name. */
+/**
+ * Fills a missing name from the alias, and a missing unique alias from the
+ * name.
+ */
 export function fillIdentity(
   { aliasField, isAliasUnique }: ImportList,
   values: RowValues,

@@ -3,7 +3,7 @@ import { formatNumber } from '../../i18n/format';
 
 export const MEGABYTE = 1024 * 1024;
 
-export const IMPORT_LIMITS = {
+const IMPORT_LIMITS = {
   fileMegabytes: 20,
   unpackedMegabytes: 200,
   rowCount: 50_000,

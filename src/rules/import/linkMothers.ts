@@ -10,7 +10,10 @@ import { RecordIndex } from './RecordIndex';
 /** Every elephant by id, as it would be after the import. */
 type Population = Map<string, Elephant | ImportedElephant>;
 
-/** Sets each `motherId` from a record id, a tag or a name. Returns the rows that found none. */
+/**
+ * Sets each `motherId` from a record id, a tag or a name. Returns the rows that
+ * found none.
+ */
 async function resolveMothers(
   context: PlanContext,
   candidates: readonly ElephantCandidate[],
@@ -20,7 +23,8 @@ async function resolveMothers(
   if (calves.length === 0) {
     return [];
   }
-  // An export from another phone has other ids for the elephants that both hold.
+  // An export from another phone has other ids for the elephants that both
+  // hold.
   const idsByFileId = new Map(
     candidates.map(({ values, fields }) => [values.id, fields.id]),
   );
@@ -51,7 +55,10 @@ async function resolveMothers(
   return unresolved;
 }
 
-/** The ids of the elephants that descend from themselves. Visits each elephant once. */
+/**
+ * The ids of the elephants that descend from themselves. Visits each elephant
+ * once.
+ */
 function findCycleIds(population: Population): Set<string> {
   const cycleIds = new Set<string>();
   const visitedIds = new Set<string>();
@@ -70,7 +77,10 @@ function findCycleIds(population: Population): Set<string> {
   return cycleIds;
 }
 
-/** Errors by elephant id. A bad link is the calf's fault if its row changed the link or its birth. */
+/**
+ * Errors by elephant id. A bad link is the calf's fault if its row changed the
+ * link or its birth.
+ */
 async function findFamilyErrors(
   context: PlanContext,
   population: Population,
@@ -103,7 +113,10 @@ async function findFamilyErrors(
   return errorsById;
 }
 
-/** Links calves to mothers in any row order, and refuses the rows that break a family rule. */
+/**
+ * Links calves to mothers in any row order, and refuses the rows that break a
+ * family rule.
+ */
 export async function linkMothers(
   context: PlanContext,
   candidates: readonly ElephantCandidate[],

@@ -41,7 +41,8 @@ function listMatchRules(list: ImportList): MatchRule[] {
       getKey: getNameKey,
     },
     {
-      // A tag that was filled in from the name is no evidence of another elephant.
+      // A tag that was filled in from the name is no evidence of another
+      // elephant.
       appliesTo: () => Boolean(isAliasUnique),
       acceptsRecord: (record) =>
         record.name === getFieldText(record, aliasField),
@@ -54,7 +55,10 @@ function listMatchRules(list: ImportList): MatchRule[] {
   ];
 }
 
-/** Pairs rows with stored records, one to one, and refuses a row that fits several. */
+/**
+ * Pairs rows with stored records, one to one, and refuses a row that fits
+ * several.
+ */
 export async function matchRecords<Stored extends NamedRecord>(
   context: PlanContext,
   rows: readonly ImportRow[],

@@ -6,7 +6,10 @@ import type { PlanContext } from './PlanContext';
 import { RecordIndex } from './RecordIndex';
 import type { ImportRow } from './types';
 
-/** Fills the blanks of `first` from `repeat`. Where both have a value, `first` wins. */
+/**
+ * Fills the blanks of `first` from `repeat`. Where both have a value, `first`
+ * wins.
+ */
 function mergeRow(
   context: PlanContext,
   first: ImportRow,

@@ -10,7 +10,9 @@ const NUMBER_PATTERNS = {
 };
 const GROUP_SEPARATORS = { point: /[, '’]/g, comma: /[. '’]/g };
 
-/** Drops the binary rounding error of a computed value, as a spreadsheet does. */
+/**
+ * Drops the binary rounding error of a computed value, as a spreadsheet does.
+ */
 export function roundToDisplayPrecision(value: number): number {
   return Number.isInteger(value) ? value : Number(value.toPrecision(15));
 }
@@ -26,7 +28,10 @@ export function splitUnit(text: string): { digits: string; unit: string } {
   return { digits, unit };
 }
 
-/** Returns null if `text` is no number when `decimalMark` separates its decimals. */
+/**
+ * Returns null if `text` is no number when `decimalMark` separates its
+ * decimals.
+ */
 export function parseNumber(
   text: string,
   decimalMark: DecimalMark,

@@ -61,14 +61,20 @@ function parseUserCell(
   );
 }
 
-/** In the app's own export, a name such as "NA" is a name and 1.125 has decimals. */
+/**
+ * In the app's own export, a name such as "NA" is a name and 1.125 has
+ * decimals.
+ */
 function isVerbatim(text: string, { field: { type } }: MappedColumn): boolean {
   return type === 'number'
     ? /^\d+(?:\.\d*[1-9])?$/.test(text)
     : text !== '' && (type === 'text' || type === 'longText');
 }
 
-/** True for an id that is not the app's own, and for an age beside a known birth. */
+/**
+ * True for an id that is not the app's own, and for an age beside a known
+ * birth.
+ */
 function isIgnored(
   text: string,
   { fieldName }: MappedColumn,
@@ -132,7 +138,10 @@ function listNoteLines(request: ImportRequest, cells: Cell[]): string[] {
   });
 }
 
-/** Reads the sheet's rows as form text, and refuses those with an unreadable cell. */
+/**
+ * Reads the sheet's rows as form text, and refuses those with an unreadable
+ * cell.
+ */
 export async function parseRows(context: PlanContext): Promise<ImportRow[]> {
   const { request } = context;
   const table = await extractTable(context);

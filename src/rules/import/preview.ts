@@ -52,7 +52,10 @@ function listNotices(
   return notices;
 }
 
-/** Sorts the valid rows into new, updated and unchanged. `writes` holds the first two. */
+/**
+ * Sorts the valid rows into new, updated and unchanged. `writes` holds the
+ * first two.
+ */
 export async function buildPreview<Row extends AnyCandidate>(
   context: PlanContext,
   candidates: readonly Row[],

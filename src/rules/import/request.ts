@@ -30,7 +30,10 @@ export function detectList(
   );
 }
 
-/** The default choices for `sheet`. Without `chosenList`, the headings decide the list. */
+/**
+ * The default choices for `sheet`. Without `chosenList`, the headings decide
+ * the list.
+ */
 export function buildImportRequest(
   sheet: Sheet,
   chosenList?: ImportListName,
@@ -49,7 +52,10 @@ export function buildImportRequest(
   };
 }
 
-/** The request for the sheet whose headings fit best. `sheets` must not be empty. */
+/**
+ * The request for the sheet whose headings fit best. `sheets` must not be
+ * empty.
+ */
 export function buildBestRequest(
   sheets: readonly Sheet[],
   chosenList?: ImportListName,

@@ -52,7 +52,10 @@ function listMappedColumns(
   });
 }
 
-/** The rows under the header, without empty rows, repeated headers, units and totals. */
+/**
+ * The rows under the header, without empty rows, repeated headers, units and
+ * totals.
+ */
 export async function extractTable(context: PlanContext): Promise<Table> {
   const { request } = context;
   const headings = getHeader(request).map(getExactText);

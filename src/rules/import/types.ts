@@ -7,7 +7,9 @@ export type Cell = string | number;
 
 export interface Sheet {
   name: string;
-  /** Includes empty rows, so that index + 1 is the row number in a spreadsheet. */
+  /**
+   * Includes empty rows, so that index + 1 is the row number in a spreadsheet.
+   */
   rows: Cell[][];
 }
 
@@ -36,7 +38,7 @@ export interface ImportRequest {
   keepsUnusedColumns: boolean;
 }
 
-export interface ImportChoice {
+interface ImportChoice {
   value: string;
   label: string;
   synonyms: string[];
@@ -56,7 +58,9 @@ export interface ImportField {
     | 'birth'
     | 'age';
   choices?: ImportChoice[];
-  /** Factors to the field's own unit, by the unit's name in a heading or a cell. */
+  /**
+   * Factors to the field's own unit, by the unit's name in a heading or a cell.
+   */
   unitFactors?: ReadonlyMap<string, number>;
   /** Stored in thousandths of the row's `unit`. */
   isQuantity?: boolean;
@@ -124,7 +128,10 @@ export interface ImportPreview {
   updatedCount: number;
   unchangedCount: number;
   refusedCount: number;
-  /** Includes the answered ones. The counts are provisional until all are answered. */
+  /**
+   * Includes the answered ones. The counts are provisional until all are
+   * answered.
+   */
   questions: ConventionQuestion[];
   notices: string[];
   refusals: RowMessage[];
@@ -135,7 +142,9 @@ export interface ImportPreview {
   samples: RowMessage[];
 }
 
-/** A `forEach` that lets the caller report progress and yield between chunks. */
+/**
+ * A `forEach` that lets the caller report progress and yield between chunks.
+ */
 export type ChunkedLoop = <Item>(
   items: readonly Item[],
   visit: (item: Item) => void,

@@ -28,7 +28,8 @@ function applyStatuses(
   if (values.deceasedOn && !values.lifeStatus) {
     fields.lifeStatus = 'deceased';
   }
-  // As in the form, an elephant that becomes deceased without a date died today.
+  // As in the form, an elephant that becomes deceased without a date died
+  // today.
   const defaultDate =
     existing &&
     (existing.lifeStatus === 'deceased' ? existing.deceasedOn : context.today);

@@ -68,7 +68,9 @@ function toHealthTab(id: string): Destination {
   return ['ElephantProfile', { id, tab: 'health' }];
 }
 
-/** An overdue feeding or dose is dated by when it was due, which its id holds. */
+/**
+ * An overdue feeding or dose is dated by when it was due, which its id holds.
+ */
 function getEventTime({ kind, refId, createdAt }: Alert): Instant {
   return kind === 'overdue_feeding' || kind === 'overdue_dose'
     ? parseDueAt(refId)

@@ -9,7 +9,10 @@ type LogCommandRunner = <Input>(
   input: NoInfer<Input>,
 ) => Promise<boolean>;
 
-/** Runs a command that logs feedings or doses, and offers to undo what it logged. */
+/**
+ * Runs a command that logs feedings or doses, and offers to undo what it
+ * logged.
+ */
 export function useLogCommand(kind: CareKind): LogCommandRunner {
   const { commands, notices } = useAppStores();
   return async (command, input) => {

@@ -16,7 +16,10 @@ import { SPACE } from '../../theme/metrics';
 import type { Elephant, ElephantSummary } from '../../types/elephants';
 import { joinDetails } from '../../utils/text';
 
-/** The maternal line, one generation to a row. Each relative opens her or his profile. */
+/**
+ * The maternal line, one generation to a row. Each relative opens her or his
+ * profile.
+ */
 export function FamilyTree({
   elephant,
 }: {

@@ -31,7 +31,8 @@ export function ElephantsScreen({
   navigation,
 }: ScreenProps<'Elephants'>): ReactElement {
   const { healthStatus } = route.params;
-  // A Dashboard count covers active elephants, so the list that it opens does too.
+  // A Dashboard count covers active elephants, so the list that it opens does
+  // too.
   const [filter, setFilter] = useState<ElephantFilter>({
     healthStatus,
     lifeStatus: healthStatus && 'active',

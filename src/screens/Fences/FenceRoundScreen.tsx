@@ -21,7 +21,9 @@ import { joinDetails } from '../../utils/text';
 import { formatLength } from './FenceListRow';
 import { FenceRoundStep } from './FenceRoundStep';
 
-/** Saves each section as it is passed, so a flat battery loses none of the walk. */
+/**
+ * Saves each section as it is passed, so a flat battery loses none of the walk.
+ */
 export function FenceRoundScreen({
   navigation,
 }: ScreenProps<'FenceRound'>): ReactElement {

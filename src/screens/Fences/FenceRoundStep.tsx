@@ -21,7 +21,9 @@ interface Props {
   onSaved(): void;
 }
 
-/** OK saves at once. Any other status first offers a note and the follow-ups. */
+/**
+ * OK saves at once. Any other status first offers a note and the follow-ups.
+ */
 export function FenceRoundStep({ section, onSaved }: Props): ReactElement {
   const form = useCommandForm(
     saveInspection,

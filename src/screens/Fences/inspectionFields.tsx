@@ -51,7 +51,9 @@ export function VoltageField({ control }: Props): ReactElement {
   );
 }
 
-/** The incident and the repair task that a fault can create in the same entry. */
+/**
+ * The incident and the repair task that a fault can create in the same entry.
+ */
 export function FollowUpFields({ control }: Props): ReactElement {
   const status = useWatch({ control, name: 'status' });
   const canAssign = isRoleAllowed(useActor(), saveTask.access);

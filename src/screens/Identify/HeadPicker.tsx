@@ -27,7 +27,10 @@ interface Point {
   y: number;
 }
 
-/** Points on the animal's right half of the drawing, with each ear's clock position. */
+/**
+ * Points on the animal's right half of the drawing, with each ear's clock
+ * position.
+ */
 const EAR_ZONES = [
   { x: 34, y: 62, right: '9', left: '3' },
   { x: 44, y: 116, right: '8', left: '4' },
@@ -78,7 +81,10 @@ export interface MarksProps {
   onChange(marks: SeekMarks): void;
 }
 
-/** The head with tappable ear zones and tusks. A tap on an ear toggles a mark of `kind`. */
+/**
+ * The head with tappable ear zones and tusks. A tap on an ear toggles a mark of
+ * `kind`.
+ */
 export function HeadPicker({
   marks,
   kind,

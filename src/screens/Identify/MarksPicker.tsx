@@ -24,7 +24,10 @@ const EXTRA_ATTRIBUTES: SeekAttribute[] = [
   'bodySpecial',
 ];
 
-/** Enters SEEK attributes, for a search or for an elephant's record. Any may stay unknown. */
+/**
+ * Enters SEEK attributes, for a search or for an elephant's record. Any may
+ * stay unknown.
+ */
 export function MarksPicker({ marks, onChange }: MarksProps): ReactElement {
   const [kind, setKind] = useState<EarMarkKind>('Tear');
 

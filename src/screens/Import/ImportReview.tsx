@@ -21,7 +21,9 @@ interface Props {
   onChange(request: ImportRequest): unknown;
 }
 
-/** The questions about the file and, once they are answered, what would change. */
+/**
+ * The questions about the file and, once they are answered, what would change.
+ */
 export function ImportReview({
   request,
   preview,

@@ -31,7 +31,10 @@ async function insertAlerts(
   }
 }
 
-/** Reads the metadata anew, because a restore may have come between two queued jobs. */
+/**
+ * Reads the metadata anew, because a restore may have come between two queued
+ * jobs.
+ */
 async function catchUpAndAlert(
   repo: Repo,
   cutoffs: AlertCutoffs,
@@ -49,9 +52,9 @@ async function catchUpAndAlert(
 }
 
 /**
- * Records the feedings and doses that have fallen due, then inserts an alert for
- * each new episode. A pass with nothing new runs two statements and writes nothing.
- * While the date is in doubt, no occurrence is filled in.
+ * Records the feedings and doses that have fallen due, then inserts an alert
+ * for each new episode. A pass with nothing new runs two statements and writes
+ * nothing. While the date is in doubt, no occurrence is filled in.
  */
 export async function generateAlerts(
   database: Pick<RepoDatabase, 'read' | 'write'>,

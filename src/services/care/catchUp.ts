@@ -116,7 +116,8 @@ export async function catchUpOccurrences(
 
 /**
  * Replaces what is not yet due with what the plans in `scope` now say.
- * `isPassedTimeIncluded` selects times of today that count although they have passed.
+ * `isPassedTimeIncluded` selects times of today that count although they have
+ * passed.
  */
 export async function regenerateToday(
   { repo, now }: CommandContext,
@@ -140,9 +141,10 @@ export async function regenerateToday(
 }
 
 /**
- * Continues from a date that the user has confirmed. After a short jump back the
- * days ahead are withdrawn, to happen again on time. A long jump may be a reset
- * clock or its correction, so the recorded days that it crosses stay as they are.
+ * Continues from a date that the user has confirmed. After a short jump back
+ * the days ahead are withdrawn, to happen again on time. A long jump may be a
+ * reset clock or its correction, so the recorded days that it crosses stay as
+ * they are.
  */
 async function adoptConfirmedDate(
   context: CommandContext,
@@ -194,7 +196,10 @@ export async function requireCurrentOccurrences(
   }
 }
 
-/** An occurrence that was logged early missed any edit or time zone change since. */
+/**
+ * An occurrence that was logged early missed any edit or time zone change
+ * since.
+ */
 export async function replanUndone(
   context: CommandContext,
   kind: CareKind,

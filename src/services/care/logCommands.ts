@@ -106,7 +106,9 @@ async function undoEntries(
   await replanUndone(context, kind, occurrences);
 }
 
-/** Marks a feeding or dose done. On a logged feeding it amends the observation. */
+/**
+ * Marks a feeding or dose done. On a logged feeding it amends the observation.
+ */
 export const completeOccurrence = defineCommand({
   access: 'staff',
   schema: z.object({

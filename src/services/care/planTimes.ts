@@ -8,7 +8,10 @@ import { addDays, toInstant, toLocalDate } from '../../utils/dates';
 import { type CommandContext, requireAnswer } from '../command';
 import { getOccurrenceRepo, regenerateToday } from './catchUp';
 
-/** Asks whether the passed ones of `times` count today, and returns those left out. */
+/**
+ * Asks whether the passed ones of `times` count today, and returns those left
+ * out.
+ */
 export function chooseOmittedTimes(
   context: CommandContext,
   kind: CareKind,
@@ -49,8 +52,9 @@ export function startPlans(
 }
 
 /**
- * An occurrence that is logged or due stays, and stands for the time that it moved
- * to. One still to come is not lost to a time that has passed without a question.
+ * An occurrence that is logged or due stays, and stands for the time that it
+ * moved to. One still to come is not lost to a time that has passed without a
+ * question.
  */
 export async function regenerateEditedPlan(
   context: CommandContext,
@@ -61,7 +65,8 @@ export async function regenerateEditedPlan(
   const { repo, now } = context;
   const { generator } = getOccurrenceRepo(repo, kind);
   const today = toLocalDate(now);
-  // The clock may be fast by this much, which makes one of those days the true today.
+  // The clock may be fast by this much, which makes one of those days the true
+  // today.
   const recent = await generator.listByPlan(
     plan,
     addDays(today, -MAX_UNCONFIRMED_JUMP_DAYS),

@@ -28,7 +28,7 @@ import { getOccurrenceRepo } from './catchUp';
 export const INTAKE_CHART_DAYS = 14;
 const FINISHED_COURSE_DISPLAY_DAYS = 90;
 
-export interface RoundOverview {
+interface RoundOverview {
   totals: RoundItemTotal[];
   canUndo: boolean;
 }

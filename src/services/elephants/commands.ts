@@ -40,7 +40,9 @@ const REMOVED_RECORDS = [
 ] as const;
 const UNLINKED_RECORDS = ['incidents', 'tasks', 'calves'] as const;
 
-/** Pauses or resumes the elephants' plans without writing the plans' own flags. */
+/**
+ * Pauses or resumes the elephants' plans without writing the plans' own flags.
+ */
 export async function changeLifeStatuses(
   context: CommandContext,
   changes: readonly Pick<Elephant, 'id' | 'lifeStatus' | 'deceasedOn'>[],
@@ -58,7 +60,7 @@ export async function changeLifeStatuses(
   }
 }
 
-export function changeLifeStatus(
+function changeLifeStatus(
   context: CommandContext,
   elephantIds: readonly string[],
   lifeStatus: LifeStatus,
@@ -70,7 +72,9 @@ export function changeLifeStatus(
   );
 }
 
-/** The active calves under five that `mother` leaves, or null if there are none. */
+/**
+ * The active calves under five that `mother` leaves, or null if there are none.
+ */
 async function describeOrphans(
   { repo, now }: CommandContext,
   mother: Elephant,

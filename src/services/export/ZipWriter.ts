@@ -25,7 +25,9 @@ function addStreamedEntry(zip: JSZip, fileName: string): InputWorker {
   return worker;
 }
 
-/** Writes a ZIP chunk by chunk. Entries are filled in the order of `fileNames`. */
+/**
+ * Writes a ZIP chunk by chunk. Entries are filled in the order of `fileNames`.
+ */
 export class ZipWriter {
   private readonly workers: InputWorker[];
   private readonly outputChunks: Uint8Array[] = [];

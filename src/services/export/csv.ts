@@ -12,7 +12,9 @@ const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 type Cell = string | number | null;
 
-/** Text that a spreadsheet would run gets a leading apostrophe. Numbers do not. */
+/**
+ * Text that a spreadsheet would run gets a leading apostrophe. Numbers do not.
+ */
 function formatRows(rows: Cell[][]): string {
   return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }

@@ -53,7 +53,9 @@ export function listRecentIncidents(
   );
 }
 
-/** Open incidents from before the handover period, so that none is listed twice. */
+/**
+ * Open incidents from before the handover period, so that none is listed twice.
+ */
 export function listOlderOpenIncidents(
   { repo, now }: QueryContext,
   request: PageRequest,

@@ -32,7 +32,9 @@ async function writeImport(
   return { newCount: preview.newCount, updatedCount: preview.updatedCount };
 }
 
-/** Plans again inside the transaction, so that a stale preview breaks no rule. */
+/**
+ * Plans again inside the transaction, so that a stale preview breaks no rule.
+ */
 export const importRows = defineCommand({
   access: 'manager',
   // Each row passes through its form's schema while it is planned.

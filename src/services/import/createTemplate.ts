@@ -4,7 +4,9 @@ import type { ImportListName } from '../../types/routes';
 import { encodeCsvHeader } from '../export/csv';
 import { writeTemporaryFile } from '../temporaryFiles';
 
-/** A CSV of headings only, so that no example row can be imported by mistake. */
+/**
+ * A CSV of headings only, so that no example row can be imported by mistake.
+ */
 export function createTemplate(
   files: FilePort,
   listName: ImportListName,

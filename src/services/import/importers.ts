@@ -31,7 +31,9 @@ export interface Importer<Stored, Fields> {
     listAll(): Promise<Stored[]>;
     listByIds(ids: readonly string[]): Promise<Stored[]>;
   };
-  /** Refuses the rows that conflict with other records, and returns the others. */
+  /**
+   * Refuses the rows that conflict with other records, and returns the others.
+   */
   validateRows?(
     context: PlanContext,
     rows: Candidate<Stored, Fields>[],
@@ -70,7 +72,8 @@ export const elephantImporter: Importer<Elephant, ImportedElephant> = {
     if (statusChanges.length > 0) {
       await changeLifeStatuses(context, statusChanges);
     }
-    // A mother may be in a later batch than her calf, so links follow all inserts.
+    // A mother may be in a later batch than her calf, so links follow all
+    // inserts.
     const newElephants = listNewFields(rows);
     await progress.writeInBatches(newElephants, (batch) =>
       elephants.insertMany(

@@ -85,7 +85,8 @@ export async function parseCsv(
   const rows: string[][] = [];
   let contentRowCount = 0;
   await parseInChunks(text, delimiter, async ({ data, errors, meta }) => {
-    // An error past `data` is in a partial row, which the next chunk reads again.
+    // An error past `data` is in a partial row, which the next chunk reads
+    // again.
     const errorIndex = errors[0]?.row ?? Infinity;
     if (errorIndex < data.length) {
       throw new ImportFileError(

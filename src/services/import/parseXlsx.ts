@@ -43,7 +43,10 @@ function assertWorkbook(bytes: Uint8Array): void {
   }
 }
 
-/** read-excel-file allocates every cell up to the last one, so check before it runs. */
+/**
+ * read-excel-file allocates every cell up to the last one, so check before it
+ * runs.
+ */
 function assertCellsWithinLimits(xmlChunk: Uint8Array): void {
   for (const [, letters = '', rowNumber] of strFromU8(xmlChunk, true).matchAll(
     CELL_PATTERN,

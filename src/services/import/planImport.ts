@@ -30,12 +30,15 @@ const IMPORTERS: Record<ImportListName, AnyImporter> = {
   fences: fenceImporter,
 };
 
-export interface ImportPlan {
+interface ImportPlan {
   preview: ImportPreview;
   writeRows(context: CommandContext): Promise<void>;
 }
 
-/** An older export may hold a record that was deleted since. Its id is still in use. */
+/**
+ * An older export may hold a record that was deleted since. Its id is still in
+ * use.
+ */
 async function refuseDeletedRecords(
   context: PlanContext,
   table: ReturnType<AnyImporter['getTable']>,

@@ -112,7 +112,9 @@ export const deleteIncident = defineCommand({
   },
 });
 
-/** A death incident has at most one carcass, and both name the same elephant. */
+/**
+ * A death incident has at most one carcass, and both name the same elephant.
+ */
 export const saveCarcass = defineCommand({
   access: 'staff',
   schema: carcassSchema,

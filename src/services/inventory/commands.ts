@@ -24,7 +24,7 @@ import {
 import { findUndeletedRecord, getUndeletedRecord } from '../records';
 import { applyStockChanges } from './stock';
 
-export interface ItemWrite {
+interface ItemWrite {
   fields: ItemFields;
   existing: InventoryItem | null;
 }

@@ -59,7 +59,9 @@ function confirmShortages(
   }
 }
 
-/** The only writer of stock levels: three statements for any number of changes. */
+/**
+ * The only writer of stock levels: three statements for any number of changes.
+ */
 export async function applyStockChanges(
   context: CommandContext,
   changes: readonly StockChange[],

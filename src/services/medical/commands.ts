@@ -135,7 +135,9 @@ export const saveMedicalRecord = defineCommand({
   },
 });
 
-/** Asks for confirmation, and returns whether the medicines go back into stock. */
+/**
+ * Asks for confirmation, and returns whether the medicines go back into stock.
+ */
 function confirmRecordDeletion(
   context: CommandContext,
   hasMedicines: boolean,

@@ -7,7 +7,7 @@ import type { QueryContext } from '../command';
 
 const GROWTH_CHART_POINTS = 60;
 
-export type Growth = Record<'weights' | 'bodyConditions', TimeSeriesPoint[]>;
+type Growth = Record<'weights' | 'bodyConditions', TimeSeriesPoint[]>;
 
 export function listMedicalRecords(
   { repo }: QueryContext,

@@ -61,7 +61,8 @@ export class PinGate {
       const { value: reserve } = await this.database.read((repo) =>
         repo.reserve.getCurrent(),
       );
-      // Counted before the check, so killing the app cannot erase a wrong entry.
+      // Counted before the check, so killing the app cannot erase a wrong
+      // entry.
       const wrongCount = attempts.wrongCount + 1;
       await this.writeAttempts({
         wrongCount,

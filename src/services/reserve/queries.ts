@@ -36,7 +36,10 @@ export function getDashboard({
   return repo.dashboard.getCounts(actor.id, getDueWindow(now));
 }
 
-/** A few hits of every kind, or many of one. Only an unlocked manager finds others' tasks. */
+/**
+ * A few hits of every kind, or many of one. Only an unlocked manager finds
+ * others' tasks.
+ */
 export async function searchRecords(
   { repo, actor, now }: QueryContext,
   search: string,

@@ -4,7 +4,9 @@ import type { Services } from '../createServices';
 import { resetPin } from './commands';
 import type { PinCheck } from './PinGate';
 
-/** The recovery code stands in for the PIN, whoever is on. `pin` must be valid. */
+/**
+ * The recovery code stands in for the PIN, whoever is on. `pin` must be valid.
+ */
 export async function resetPinWithCode(
   { pinGate, runner }: Services,
   recoveryCode: string,

@@ -2,7 +2,9 @@ import { pbkdf2 } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 
-/** About a quarter of a second on Hermes. Changing it invalidates stored hashes. */
+/**
+ * About a quarter of a second on Hermes. Changing it invalidates stored hashes.
+ */
 const PBKDF2_ROUNDS = 5000;
 
 /** Crockford's base 32, which has no look-alike letters. */

@@ -75,7 +75,9 @@ function getEnclosingInterval(shifts: readonly Interval[]): Interval {
   }));
 }
 
-/** Adds the active staff's shifts that clash with none, and returns how many. */
+/**
+ * Adds the active staff's shifts that clash with none, and returns how many.
+ */
 async function addShifts(
   context: CommandContext,
   shifts: readonly Shift[],
@@ -115,7 +117,9 @@ async function addShifts(
   return accepted.length;
 }
 
-/** Copies the shifts that start in the week before `weekStart` into that week. */
+/**
+ * Copies the shifts that start in the week before `weekStart` into that week.
+ */
 export const copyPreviousWeek = defineCommand({
   access: 'manager',
   schema: z.object({ weekStart: localDate }),

@@ -41,7 +41,10 @@ async function reassignOpenTasks(
   await repo.tasks.reassignOpen(id, successorId);
 }
 
-/** Removes future shifts and ends running ones now, which keeps the hours worked. */
+/**
+ * Removes future shifts and ends running ones now, which keeps the hours
+ * worked.
+ */
 export async function endShifts(
   { repo, now }: CommandContext,
   staffIds: readonly string[],

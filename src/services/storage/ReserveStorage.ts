@@ -36,7 +36,8 @@ export class ReserveStorage {
 
   /**
    * Rejects if existing data cannot be opened, and then changes none of it. A
-   * failure of `loadStartupData` counts the same: a restore sets the file aside.
+   * failure of `loadStartupData` counts the same: a restore sets the file
+   * aside.
    */
   async open(loadStartupData?: () => Promise<void>): Promise<ReserveState> {
     this.isOpen = false;
@@ -67,7 +68,10 @@ export class ReserveStorage {
     return reserve.pinHash === '' ? 'pinSetup' : 'ready';
   }
 
-  /** Copies and validates a backup. The live data is untouched until `commitRestore`. */
+  /**
+   * Copies and validates a backup. The live data is untouched until
+   * `commitRestore`.
+   */
   async stageRestore(
     actor: Actor,
     { path, passphrase }: DatabaseFile,
@@ -120,7 +124,8 @@ export class ReserveStorage {
       await storeKey(keystore, this.stagedKey);
     }
     const name = this.isOpen ? REPLACEMENT_DATABASE : RECOVERY_DATABASE;
-    // An earlier rename that was killed may have left side files under this name.
+    // An earlier rename that was killed may have left side files under this
+    // name.
     await databases.remove(name);
     await databases.rename(STAGED_DATABASE, name);
     this.stagedKey = null;

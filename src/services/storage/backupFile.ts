@@ -4,9 +4,12 @@ import type { FilePort } from '../../device/ports';
 const PAGE_SIZE = 4096;
 const SQLITE_HEADER = utf8ToBytes('SQLite format 3\0');
 
-export type BackupFileKind = 'plain' | 'encrypted' | 'notDatabase';
+type BackupFileKind = 'plain' | 'encrypted' | 'notDatabase';
 
-/** Judges a file by size and header alone, to decide whether to ask for a passphrase. */
+/**
+ * Judges a file by size and header alone, to decide whether to ask for a
+ * passphrase.
+ */
 export async function classifyBackupFile(
   files: FilePort,
   path: string,

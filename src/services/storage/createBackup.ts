@@ -21,7 +21,8 @@ export async function createBackup(
   assertAccess(actor, 'pin');
   const progress = new ProgressReporter(control);
   const createdAt = device.clock.getNow();
-  // The file name leaves out the reserve's name, which would say where the animals are.
+  // The file name leaves out the reserve's name, which would say where the
+  // animals are.
   const name = `tuskline-backup-${toLocalDate(createdAt)}-${toLocalTime(createdAt).replace(':', '')}.db`;
   const file = await writeTemporaryFile(
     device.files,

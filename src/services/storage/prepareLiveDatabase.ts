@@ -2,7 +2,9 @@ import type { DatabasePort, Device, KeystorePort } from '../../device/ports';
 import { createRandomHex } from '../reserve/secrets';
 
 export const LIVE_DATABASE = 'reserve.db';
-/** A confirmed restore. The next start removes the live file and swaps this in. */
+/**
+ * A confirmed restore. The next start removes the live file and swaps this in.
+ */
 export const REPLACEMENT_DATABASE = 'replacement.db';
 /** The same for a live file that did not open, which is set aside instead. */
 export const RECOVERY_DATABASE = 'recovery.db';
@@ -38,7 +40,10 @@ async function completeErase({
   await settings.clear();
 }
 
-/** A repeat after a kill picks the same name, so the file rejoins its side files. */
+/**
+ * A repeat after a kill picks the same name, so the file rejoins its side
+ * files.
+ */
 async function setLiveDatabaseAside(databases: DatabasePort): Promise<void> {
   const names = await databases.listNames();
   const setAsideCount = names.filter((name) =>
@@ -71,7 +76,9 @@ async function completeRestore(databases: DatabasePort): Promise<void> {
   }
 }
 
-/** Completes a confirmed erase or restore, and returns the live database's key. */
+/**
+ * Completes a confirmed erase or restore, and returns the live database's key.
+ */
 export async function prepareLiveDatabase(device: Device): Promise<string> {
   const { databases, keystore, settings } = device;
   if (await settings.getItem(ERASE_PENDING_KEY)) {

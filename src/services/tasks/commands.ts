@@ -42,7 +42,10 @@ export const saveTask = defineCommand({
   },
 });
 
-/** The repeat passes to the next task, so finishing this one twice adds only one. */
+/**
+ * The repeat passes to the next task, so finishing this one twice adds only
+ * one.
+ */
 async function finishTask(
   { repo, now }: CommandContext,
   task: Task,
@@ -64,7 +67,9 @@ async function finishTask(
   });
 }
 
-/** `fromStatus` is the status on screen, so a repeated tap advances only once. */
+/**
+ * `fromStatus` is the status on screen, so a repeated tap advances only once.
+ */
 export const advanceTask = defineCommand({
   access: 'staff',
   schema: z.object({ id: recordId, fromStatus: z.string() }),

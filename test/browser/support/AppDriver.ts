@@ -79,7 +79,10 @@ export class AppDriver {
     await (await chooser).setFiles(file);
   }
 
-  /** Taps a button that asks for the PIN and then saves a file. Resolves to the file's path. */
+  /**
+   * Taps a button that asks for the PIN and then saves a file. Resolves to the
+   * file's path.
+   */
   async downloadFile(controlName) {
     const download = this.page.waitForEvent('download', { timeout: 60_000 });
     await this.tapControl(controlName);

@@ -39,7 +39,10 @@ export async function openNodeServices(directory) {
 }
 
 export const test = base.extend({
-  /** A fresh install. A console error or a request to another origin fails the test. */
+  /**
+   * A fresh install. A console error or a request to another origin fails the
+   * test.
+   */
   freshApp: async ({ page, context, baseURL }, provide) => {
     const problems = [];
     page.on(

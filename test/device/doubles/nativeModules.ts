@@ -1,8 +1,10 @@
-// Registers doubles under the libraries' real JavaScript. Import it before any adapter.
+// Registers doubles under the libraries' real JavaScript. Import it before any
+// adapter.
 import { NativeModules, Platform } from 'react-native';
 import { fileSystemModule, resetSandbox } from './fileSystemModule';
 
-// Unlike the library itself, its mock defines the permissions of both platforms.
+// Unlike the library itself, its mock defines the permissions of both
+// platforms.
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );

@@ -3,7 +3,10 @@ import { Database } from '@signalapp/sqlcipher';
 import { runStatement } from '../../../dev/node/sqlcipher';
 import { getDriverPath } from './fileSystemModule';
 
-/** The native side of react-native-sqlite-storage, on real SQLCipher. It calls back asynchronously. */
+/**
+ * The native side of react-native-sqlite-storage, on real SQLCipher. It calls
+ * back asynchronously.
+ */
 class SqliteModule {
   engines = new Map();
   /** False models a build without the patch, which ignores the key. */
@@ -56,10 +59,15 @@ export class IosSqliteModule extends SqliteModule {
   }
 }
 
-/** Follows `SQLitePlugin.java`, which dispatches on the first word, and SQLCipher's `SQLiteSession.java`. */
+/**
+ * Follows `SQLitePlugin.java`, which dispatches on the first word, and
+ * SQLCipher's `SQLiteSession.java`.
+ */
 export class AndroidSqliteModule extends SqliteModule {
   journalMode = 'DELETE';
-  /** Android counts transactions itself, and does not see an automatic rollback. */
+  /**
+   * Android counts transactions itself, and does not see an automatic rollback.
+   */
   transactionDepths = new WeakMap();
 
   executeStatement(engine, sql, params) {

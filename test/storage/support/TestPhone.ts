@@ -125,7 +125,9 @@ export class TestPhone extends TestReserve {
     );
   }
 
-  /** A phone with this one's files as they are now, which is what a kill leaves. */
+  /**
+   * A phone with this one's files as they are now, which is what a kill leaves.
+   */
   copyPhone() {
     const directory = createTemporaryDirectory();
     fs.cpSync(this.directory, directory, { recursive: true });

@@ -14,7 +14,8 @@ function interceptMethods(portName, port, onStep) {
 
 /**
  * Returns a device that calls `onStep` before each storage call and each SQL
- * statement, with the statement's connection. If `onStep` throws, the step fails.
+ * statement, with the statement's connection. If `onStep` throws, the step
+ * fails.
  */
 export function interceptSteps(device, onStep) {
   const { open, ...otherMethods } = interceptMethods(

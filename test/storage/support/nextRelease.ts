@@ -1,6 +1,9 @@
 import { MIGRATIONS } from '../../../src/repo/sqlite/migrations';
 
-/** The migrations of a later release, which changes both the schema and the data. */
+/**
+ * The migrations of a later release, which changes both the schema and the
+ * data.
+ */
 export const NEXT_MIGRATIONS = [
   ...MIGRATIONS,
   [

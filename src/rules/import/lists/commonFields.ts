@@ -48,7 +48,10 @@ export const BOOLEAN_SYNONYMS = {
   false: 'no, n, false, f, 0',
 };
 
-/** Matched only in the app's own export. Elsewhere "ID" is a tag or a row number. */
+/**
+ * Matched only in the app's own export. Elsewhere "ID" is a tag or a row
+ * number.
+ */
 export const RECORD_ID_FIELD: ImportField = {
   type: 'text',
   label: t('importing.fields.id'),

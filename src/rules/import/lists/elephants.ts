@@ -21,7 +21,9 @@ import {
   RECORD_ID_FIELD,
 } from './commonFields';
 
-/** The form's fields, and two that a list may hold although the form does not. */
+/**
+ * The form's fields, and two that a list may hold although the form does not.
+ */
 export type ImportedElephant = ElephantFields &
   Partial<Pick<Elephant, 'healthStatus' | 'deceasedOn'>>;
 

@@ -35,7 +35,8 @@ function buildOccurrenceSchema(
     `CREATE INDEX ${table}_by_elephant ON ${table} (elephantId, id)`,
     `CREATE INDEX ${table}_done ON ${table} (elephantId, dueAt) WHERE doneAt IS NOT NULL`,
     `CREATE INDEX ${table}_pending ON ${table} (id, dueAt) WHERE loggedAt IS NULL`,
-    // A report reads months of this index, so a logged row's entry holds no instant.
+    // A report reads months of this index, so a logged row's entry holds no
+    // instant.
     `CREATE INDEX ${table}_by_round ON ${table}
       (dueDate, dueTime, skipped, iif(loggedAt IS NULL, dueAt, NULL))`,
   ];

@@ -171,7 +171,7 @@ async function addFeedingSchedules(simulation: Simulation): Promise<void> {
   }
 }
 
-export async function foundReserve(simulation: Simulation): Promise<void> {
+export async function seedReserve(simulation: Simulation): Promise<void> {
   await simulation.runCommand(createReserve, {
     name: 'Marula Bend Reserve',
     pin: DEMO_PIN,
