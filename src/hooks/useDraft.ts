@@ -38,7 +38,7 @@ export function useDraft<Values extends FieldValues>(
   const [isStored, setIsStored] = useState(resumedId !== null);
   const autosaveTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  async function save(pendingValues?: object): Promise<string | null> {
+  async function storeDraft(pendingValues?: object): Promise<string | null> {
     setIsStored(true);
     const result = await services.runner.runCommand(actor, saveDraft, {
       id,
@@ -54,12 +54,14 @@ export function useDraft<Values extends FieldValues>(
     return result.status === 'saved' ? id : null;
   }
 
-  function discard(): void {
+  function removeDraft(): void {
     clearTimeout(autosaveTimer.current);
     void commands.run(discardDraft, { id });
   }
 
-  const autosaveDraft = useLatestCallback(() => isSaved.current || save());
+  const autosaveDraft = useLatestCallback(
+    () => isSaved.current || storeDraft(),
+  );
 
   const resumeDraft = useLatestCallback(async () => {
     const { value: draft } = await services.runner.runQuery(actor, (context) =>
@@ -105,5 +107,5 @@ export function useDraft<Values extends FieldValues>(
     };
   }, [autosaveDraft, isAutosaved, subscribe]);
 
-  return { isStored, save, discard };
+  return { isStored, save: storeDraft, discard: removeDraft };
 }

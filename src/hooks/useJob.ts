@@ -28,7 +28,7 @@ export function useJob(messages: {
 
   useEffect(() => () => controller.current?.abort(), []);
 
-  async function run<Value>(
+  async function runJob<Value>(
     job: (control: JobControl) => Promise<Value>,
   ): Promise<Value | null> {
     controller.current = new AbortController();
@@ -50,5 +50,5 @@ export function useJob(messages: {
     }
   }
 
-  return { percent, run, cancel: () => controller.current?.abort() };
+  return { percent, run: runJob, cancel: () => controller.current?.abort() };
 }
