@@ -11,7 +11,7 @@ import { nativeFiles } from '../../src/device/native/files';
 import { createRepo } from '../../src/repo/sqlite/createRepo';
 import { SqlExecutor } from '../../src/repo/sqlite/SqlExecutor';
 import { createBackup } from '../../src/services/storage/createBackup';
-import { LIVE_DATABASE } from '../../src/services/storage/ReserveStorage';
+import { LIVE_DATABASE } from '../../src/services/storage/prepareLiveDatabase';
 import { VERIFIED_MANAGER } from '../../src/types/staff';
 import { createSampleReserve } from '../repo/createSampleReserve';
 import { listChangedTables, readTableContents } from '../repo/tableContents';

@@ -2,7 +2,7 @@ import { runStatement } from '../../dev/node/sqlcipher';
 import { getSavedValue } from '../../src/services/command';
 import { createServices } from '../../src/services/createServices';
 import { createReserve } from '../../src/services/reserve/commands';
-import { LIVE_DATABASE } from '../../src/services/storage/ReserveStorage';
+import { LIVE_DATABASE } from '../../src/services/storage/prepareLiveDatabase';
 import { VERIFIED_MANAGER } from '../../src/types/staff';
 import { toInstant } from '../../src/utils/dates';
 import { createInMemoryDevice } from './createTestDevice';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { sumBy } from '../../utils/collections';
 import { Inline, layoutStyles, Stack } from '../layout';
 import { Text } from '../Text';
-import { type Segment, SegmentBar } from './SegmentBar';
+import { type Segment, SegmentBar, sumSegments } from './SegmentBar';
 
 export interface BarRow {
   label: string;
@@ -20,9 +19,7 @@ export function BarList({
   title: string;
   rows: readonly BarRow[];
 }): ReactElement {
-  const max = Math.max(
-    ...rows.map(({ segments }) => sumBy(segments, ({ value }) => value)),
-  );
+  const max = Math.max(...rows.map(({ segments }) => sumSegments(segments)));
   const summary = rows
     .map(
       ({ label, valueText, detail }) =>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
 import { usePalette } from '../../hooks/useAppearance';
-import { listEnds, sumBy } from '../../utils/collections';
+import { listEnds } from '../../utils/collections';
 import { Plot, type PlotArea } from './Plot';
-import type { Segment } from './SegmentBar';
+import { type Segment, sumSegments } from './SegmentBar';
 
 const MAX_COLUMN_WIDTH = 48;
 
@@ -18,10 +18,6 @@ interface Props {
   columns: readonly Column[];
   max?: number;
   unit?: string;
-}
-
-function sumSegments(segments: readonly Segment[]): number {
-  return sumBy(segments, ({ value }) => value);
 }
 
 /** Stacked columns over time. */

@@ -14,6 +14,10 @@ export interface Segment {
   value: number;
 }
 
+export function sumSegments(segments: readonly Segment[]): number {
+  return sumBy(segments, ({ value }) => value);
+}
+
 interface Props {
   segments: readonly Segment[];
   /** The value that fills the bar. Defaults to the segments' sum. */
@@ -24,7 +28,7 @@ interface Props {
 /** A horizontal stacked bar. The text beside it must say the same. */
 export function SegmentBar({
   segments,
-  max = sumBy(segments, ({ value }) => value),
+  max = sumSegments(segments),
   height = 12,
 }: Props): ReactElement {
   const styles = useStyles();

@@ -10,12 +10,7 @@ import {
 } from '../../rules/elephants';
 import { localDate, recordId, recordIdSchema } from '../../rules/fields';
 import { CARE_KINDS } from '../../types/care';
-import type { LocalDate } from '../../types/common';
-import type {
-  Elephant,
-  ElephantRecordCounts,
-  LifeStatus,
-} from '../../types/elephants';
+import type { Elephant, ElephantRecordCounts } from '../../types/elephants';
 import { listIds } from '../../utils/collections';
 import { toLocalDate } from '../../utils/dates';
 import { regenerateToday, requireCurrentOccurrences } from '../care/catchUp';
@@ -58,18 +53,6 @@ export async function changeLifeStatuses(
   for (const kind of CARE_KINDS) {
     await regenerateToday(context, kind, { elephantIds: listIds(changes) });
   }
-}
-
-function changeLifeStatus(
-  context: CommandContext,
-  elephantIds: readonly string[],
-  lifeStatus: LifeStatus,
-  deceasedOn: LocalDate | null,
-): Promise<void> {
-  return changeLifeStatuses(
-    context,
-    elephantIds.map((id) => ({ id, lifeStatus, deceasedOn })),
-  );
 }
 
 /**
@@ -131,7 +114,9 @@ export const saveElephant = defineCommand({
       if (orphanNotice) {
         confirmDeath(context, existing, orphanNotice);
       }
-      await changeLifeStatus(context, [id], lifeStatus, toLocalDate(now));
+      await changeLifeStatuses(context, [
+        { id, lifeStatus, deceasedOn: toLocalDate(now) },
+      ]);
     }
     if (existing) {
       await repo.elephants.update(id, fields);
@@ -156,7 +141,9 @@ export const markElephantDeceased = defineCommand({
     const elephant = await context.repo.elephants.get(id);
     assertNotFuture('deceasedOn', deceasedOn, toLocalDate(context.now));
     confirmDeath(context, elephant, await describeOrphans(context, elephant));
-    await changeLifeStatus(context, [id], 'deceased', deceasedOn);
+    await changeLifeStatuses(context, [
+      { id, lifeStatus: 'deceased', deceasedOn },
+    ]);
   },
 });
 

@@ -17,8 +17,6 @@ import {
   storeKey,
 } from './prepareLiveDatabase';
 
-export { LIVE_DATABASE };
-
 /** A backup under inspection. It is discarded at the next start. */
 const STAGED_DATABASE = 'staged.db';
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { SqliteDatabase } from '../../../src/repo/sqlite/SqliteDatabase';
 import { createServices } from '../../../src/services/createServices';
 import { createBackup } from '../../../src/services/storage/createBackup';
-import { LIVE_DATABASE } from '../../../src/services/storage/ReserveStorage';
+import { LIVE_DATABASE } from '../../../src/services/storage/prepareLiveDatabase';
 import { VERIFIED_MANAGER } from '../../../src/types/staff';
 import {
   createFileDevice,
